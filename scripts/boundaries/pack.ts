@@ -8,7 +8,7 @@ import { UNITS_PER_DEGREE } from '@/lib/areas/outline';
 import { type Piece, piecesOf, type Ring, withoutRepeats } from './shapes';
 
 /** Shorter runs make a lookup decode less, and the file larger. */
-const EDGES_PER_RUN = 24;
+const EDGES_PER_RUN = 32;
 
 /** Packs every given shape into the bytes that `openAreaLookup` reads. */
 export function packLookup(shapes: AreaShapes): Uint8Array {

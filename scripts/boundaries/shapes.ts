@@ -41,3 +41,7 @@ export function landArea([outer, ...holes]: Piece): number {
 export function withoutRepeats(ring: Ring): Ring {
   return ring.filter(([x, y], i) => i === 0 || x !== ring[i - 1][0] || y !== ring[i - 1][1]);
 }
+
+export function prefCodeOf(shape: AreaShape): string {
+  return shape.properties.code.slice(0, 2);
+}
