@@ -4,7 +4,7 @@ import { format, resolveConfig } from 'prettier';
 
 import { REGIONS, type Region } from '@/lib/areas/area';
 
-import { ENGLISH_NAMES } from './corrections';
+import { ENGLISH_NAMES, JAPANESE_NAMES } from './corrections';
 import { municipalityNames, prefectureNames, type JapaneseName } from './postal-names';
 import { romanize } from './romanize';
 
@@ -28,7 +28,7 @@ function regionOf(prefCode: string): Region {
 }
 
 function rowOf({ code, name, kana }: JapaneseName): string[] {
-  return [code, name, kana, ENGLISH_NAMES[code] ?? romanize(kana)];
+  return [code, JAPANESE_NAMES[code] ?? name, kana, ENGLISH_NAMES[code] ?? romanize(kana)];
 }
 
 async function build(): Promise<void> {
