@@ -1,25 +1,17 @@
+import polygonClipping from 'polygon-clipping';
 import { feature } from 'topojson-client';
 import { presimplify } from 'topojson-simplify';
 
 import type { AreaShapes } from '@/lib/areas/area';
 
 import { type Borders, bordersOf } from './borders';
-import {
-  type AreaShape,
-  areaShape,
-  areaShapes,
-  landArea,
-  type Piece,
-  type Ring,
-  signedArea,
-  withoutRepeats,
-} from './shapes';
+import { type AreaShape, areaShape, areaShapes, forClipping, landArea, signedArea } from './shapes';
 
 // A corner is dropped when the triangle that it makes with its neighbours is small by all three measures below.
-/** In square degrees: about 1.5 hectares. */
-const LARGEST_DROPPED_TRIANGLE = 1.5e-6;
+/** In square degrees: about 15 hectares. */
+const LARGEST_DROPPED_TRIANGLE = 1.5e-5;
 /** A small town is looked at closely, so it keeps finer corners. */
-const SHARE_OF_SHAPE = 1 / 10_000;
+const SHARE_OF_SHAPE = 1 / 3000;
 /** An islet or an enclave keeps its form. */
 const SHARE_OF_RING = 1 / 200;
 
@@ -36,7 +28,8 @@ export function drawingOf(shapes: AreaShape[]): AreaShapes {
   return areaShapes(
     shapes.map(({ properties: { code } }) => {
       const pieces = feature({ ...borders, arcs }, borders.objects[code]).geometry.coordinates;
-      return areaShape(code, pieces.filter(([outer]) => hasSurface(outer)).map(tidied));
+      // A union with nothing undoes any crossing that simplifying made, and winds the rings as RFC 7946 asks.
+      return areaShape(code, polygonClipping.union(forClipping(pieces)));
     }),
   );
 }
@@ -61,21 +54,4 @@ function smallestKeptTriangles(borders: Borders): number[] {
     });
   }
   return smallest;
-}
-
-/** A rock smaller than the rounding collapses to a point or a line. */
-function hasSurface(ring: Ring): boolean {
-  return Math.abs(signedArea(ring)) > 10 ** (-2 * DECIMALS) / 4;
-}
-
-/** RFC 7946 wants outer rings anticlockwise and holes clockwise. */
-function tidied(piece: Piece): Piece {
-  return piece
-    .filter(hasSurface)
-    .map(withoutRepeats)
-    .map((ring, i) => {
-      const isOuter = i === 0;
-      const isAnticlockwise = signedArea(ring) > 0;
-      return isOuter === isAnticlockwise ? ring : ring.toReversed();
-    });
 }

@@ -45,3 +45,18 @@ export function withoutRepeats(ring: Ring): Ring {
 export function prefCodeOf(shape: AreaShape): string {
   return shape.properties.code.slice(0, 2);
 }
+
+export function mapRings({ properties, geometry }: AreaShape, change: (ring: Ring) => Ring): AreaShape {
+  const pieces = piecesOf(geometry).map((piece) => piece.map(change));
+  return areaShape(properties.code, pieces);
+}
+
+/** Equal for equal positions, for use in a Map. */
+export function keyOf(position: Position): string {
+  return position.join();
+}
+
+/** polygon-clipping types a position as a pair, where GeoJSON allows a third number. */
+export function forClipping(pieces: Piece[]): [number, number][][][] {
+  return pieces as [number, number][][][];
+}
