@@ -1,0 +1,128 @@
+import type { Trophy } from '../trophy';
+
+/** Ladders of towns and prefectures, wherever they are. */
+export const MILESTONES: Trophy[] = [
+  {
+    id: 'first-town',
+    difficulty: 'normal',
+    name: { ja: '染めはじめ', en: 'First Dip' },
+    description: { ja: 'はじめての市区町村を記録する。', en: 'Record your first municipality.' },
+    rule: { type: 'areas', level: 'municipality', count: 1 },
+    unlocks: 'sakura',
+  },
+  {
+    id: 'towns-10',
+    difficulty: 'normal',
+    name: { ja: 'となり町まで', en: 'Out and About' },
+    description: { ja: '10の市区町村を訪れる。', en: 'Visit 10 municipalities.' },
+    rule: { type: 'areas', level: 'municipality', count: 10 },
+    unlocks: 'mochi',
+  },
+  {
+    id: 'towns-50',
+    difficulty: 'normal',
+    name: { ja: '里から里へ', en: 'Country Roads' },
+    description: { ja: '50の市区町村を訪れる。', en: 'Visit 50 municipalities.' },
+    rule: { type: 'areas', level: 'municipality', count: 50 },
+    unlocks: 'persimmon',
+  },
+  {
+    id: 'towns-100',
+    difficulty: 'normal',
+    name: { ja: '百の峠', en: 'Over the Pass' },
+    description: { ja: '100の市区町村を訪れる。', en: 'Visit 100 municipalities.' },
+    rule: { type: 'areas', level: 'municipality', count: 100 },
+    unlocks: 'terrain',
+  },
+  {
+    id: 'towns-300',
+    difficulty: 'normal',
+    name: { ja: '旅がらす', en: 'Wayfarer' },
+    description: { ja: '300の市区町村を訪れる。', en: 'Visit 300 municipalities.' },
+    rule: { type: 'areas', level: 'municipality', count: 300 },
+  },
+  {
+    id: 'towns-1000',
+    difficulty: 'normal',
+    name: { ja: '千羽鶴', en: 'A Thousand Cranes' },
+    description: { ja: '1,000の市区町村を訪れる。', en: 'Visit 1,000 municipalities.' },
+    rule: { type: 'areas', level: 'municipality', count: 1000 },
+  },
+  {
+    id: 'all-towns',
+    difficulty: 'normal',
+    name: { ja: '日本総染め', en: 'All Japan Dyed' },
+    description: { ja: '全国1,741の市区町村をすべて訪れる。', en: 'Visit all 1,741 municipalities.' },
+    rule: { type: 'areas', level: 'municipality', count: 1741 },
+  },
+  {
+    id: 'prefectures-2',
+    difficulty: 'normal',
+    name: { ja: '県境をこえて', en: 'Across the Border' },
+    description: { ja: '2つの都道府県を訪れる。', en: 'Visit 2 prefectures.' },
+    rule: { type: 'areas', level: 'prefecture', count: 2 },
+    unlocks: 'ticket',
+  },
+  {
+    id: 'prefectures-10',
+    difficulty: 'normal',
+    name: { ja: '諸国漫遊', en: 'Grand Tour' },
+    description: { ja: '10の都道府県を訪れる。', en: 'Visit 10 prefectures.' },
+    rule: { type: 'areas', level: 'prefecture', count: 10 },
+  },
+  {
+    id: 'prefectures-24',
+    difficulty: 'normal',
+    name: { ja: '折り返し地点', en: 'Halfway There' },
+    description: { ja: '24の都道府県を訪れる。', en: 'Visit 24 prefectures.' },
+    rule: { type: 'areas', level: 'prefecture', count: 24 },
+  },
+  {
+    id: 'all-prefectures',
+    difficulty: 'normal',
+    name: { ja: '日本一周', en: 'All Forty-Seven' },
+    description: { ja: '47都道府県をすべて訪れる。', en: 'Visit all 47 prefectures.' },
+    rule: { type: 'areas', level: 'prefecture', count: 47 },
+  },
+  {
+    id: 'whole-prefecture',
+    difficulty: 'normal',
+    name: { ja: '一国一城', en: 'Lord of the Land' },
+    description: {
+      ja: 'ひとつの都道府県で、すべての市区町村を訪れる。',
+      en: 'Visit every municipality of one prefecture.',
+    },
+    rule: { type: 'whole-prefectures', count: 1 },
+  },
+  {
+    id: 'whole-prefectures-5',
+    difficulty: 'normal',
+    name: { ja: '天下取りへの道', en: 'Five Banners' },
+    description: {
+      ja: '5つの都道府県で、すべての市区町村を訪れる。',
+      en: 'Visit every municipality of 5 prefectures.',
+    },
+    rule: { type: 'whole-prefectures', count: 5 },
+  },
+  {
+    id: 'day-of-10',
+    difficulty: 'normal',
+    name: { ja: '各駅停車', en: 'Local Train' },
+    description: {
+      ja: '1日（日本時間）のうちに10の市区町村に入る。',
+      en: 'Arrive in 10 different municipalities on one day, Japan time.',
+    },
+    rule: { type: 'towns-in-a-day', count: 10 },
+    unlocks: 'timetable',
+  },
+  {
+    id: 'day-of-50',
+    difficulty: 'normal',
+    name: { ja: '夢の超特急', en: 'Super Express' },
+    description: {
+      ja: '1日（日本時間）のうちに50の市区町村に入る。',
+      en: 'Arrive in 50 different municipalities on one day, Japan time.',
+    },
+    rule: { type: 'towns-in-a-day', count: 50 },
+  },
+];
