@@ -31,7 +31,7 @@ export const fileExchange: FileExchange = {
   share: (uri, kind) => shareAsync(uri, FILE_TYPES[kind]),
 
   async pick() {
-    // Any type, as mail and cloud apps label CSV and JSON in many ways. No copy, so that a huge file is refused at once.
+    // Any type, as other apps label CSV and JSON in many ways. No copy, so that a huge file can be refused at once.
     const result = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false });
     if (result.canceled) return null;
 

@@ -30,7 +30,7 @@ export function MapboxSurface(props: MapSurfaceProps) {
   );
 }
 
-/** One try at a base map. Mapbox draws no polygon until a style has loaded, so one that fails gives way to a plain one. */
+/** One try at a base map. Mapbox draws no polygon without a style, so one that fails gives way to a plain one. */
 function StyledMap(props: MapSurfaceProps) {
   const { shapeUrls, codesByTier, paint, language, camera, bottomInset, selectedCode, position, onPress } = props;
   const [baseMap, setBaseMap] = useState<'loading' | 'loaded' | 'failed'>(accessToken() ? 'loading' : 'failed');
