@@ -39,3 +39,9 @@ export const DEFAULT_APPEARANCE: Appearance = {
   mapStyle: 'paper',
   visitColor: 'indigo',
 };
+
+export const APPEARANCE_GROUPS = Object.keys(APPEARANCE_OPTIONS) as AppearanceGroup[];
+
+export function groupOf(option: AppearanceOption): AppearanceGroup {
+  return APPEARANCE_GROUPS.filter((group) => APPEARANCE_OPTIONS[group].some((id) => id === option))[0];
+}

@@ -13,3 +13,13 @@ export function windowEnd(window: TransitWindow): number {
 export function isInsideWindow(window: TransitWindow, time: number): boolean {
   return window.start <= time && time < windowEnd(window);
 }
+
+/** Whether a session that has been open from `start` to `time` saw a window begin or end: a boarding or an alighting. */
+export function spansWindowEdge(start: number, time: number, windows: TransitWindow[]): boolean {
+  return windows.some((window) => [window.start, windowEnd(window)].some((edge) => start <= edge && edge <= time));
+}
+
+/** Whether a session that opens at `time` is the boarding one, because none has been open since the window began. */
+export function isFirstInWindow(time: number, lastClosedAt: number, windows: TransitWindow[]): boolean {
+  return windows.some((window) => isInsideWindow(window, time) && lastClosedAt < window.start);
+}

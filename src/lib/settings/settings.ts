@@ -7,6 +7,10 @@ export type Difficulty = (typeof DIFFICULTIES)[number];
 export const LANGUAGE_CHOICES = ['system', 'ja', 'en'] as const;
 export type Language = 'ja' | 'en';
 
+export function languageOf(choice: Preferences['language'], systemLanguage: Language): Language {
+  return choice === 'system' ? systemLanguage : choice;
+}
+
 /** What the user chooses. */
 export type Preferences = Appearance & {
   difficulty: Difficulty;
@@ -23,6 +27,8 @@ export type UnlockClocks = {
   highSince: number | null;
 };
 
+export const NEW_UNLOCK_CLOCKS: UnlockClocks = { recordingStartedAt: null, earlierHighMs: 0, highSince: null };
+
 export type Settings = Preferences &
   UnlockClocks & {
     onboarded: boolean;
@@ -32,12 +38,10 @@ export type Settings = Preferences &
 
 export const DEFAULT_SETTINGS: Settings = {
   ...DEFAULT_APPEARANCE,
+  ...NEW_UNLOCK_CLOCKS,
   difficulty: 'normal',
   language: 'system',
   mapLevel: 'municipality',
-  recordingStartedAt: null,
-  earlierHighMs: 0,
-  highSince: null,
   onboarded: false,
   launchedVersion: null,
 };

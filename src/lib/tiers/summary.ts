@@ -1,5 +1,5 @@
 import type { ClosedSession } from '@/lib/recording/session';
-import { japanDay, japanMonth, japanYear } from '@/lib/time/japan';
+import { japanDay, japanMonth, japanYear, startOfJapanDay } from '@/lib/time/japan';
 import { HOUR_MS } from '@/lib/time/units';
 
 const NIGHT_STARTS_MS = 2 * HOUR_MS;
@@ -30,6 +30,11 @@ export type AreaSummary = {
 /** The first day whose 02:00 is not before `start`. */
 function firstNightDay(start: number): number {
   return japanDay(start - NIGHT_STARTS_MS - 1) + 1;
+}
+
+/** When a session that began at `start` has covered its first night. */
+export function firstNightEnd(start: number): number {
+  return startOfJapanDay(firstNightDay(start)) + NIGHT_ENDS_MS;
 }
 
 export function summaryOf({ areaCode, start, end }: ClosedSession): AreaSummary {

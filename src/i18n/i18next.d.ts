@@ -1,0 +1,10 @@
+import 'i18next';
+
+import type { en } from './translations/en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    strictKeyChecks: true;
+    resources: { translation: typeof en };
+  }
+}

@@ -1,0 +1,91 @@
+import { readRecorderState, updateRecorderState } from '@/db/documents';
+import type { Fix } from '@/lib/recording/fix';
+import { isBlocked, statusOf, type RecordingStatus } from '@/lib/recording/status';
+
+import { changes } from './changes';
+import { openDatabase } from './database';
+import { postponeReminder, translatorOf, warnOfFailure } from './notices';
+import { repairClock } from './recording/clock-repair';
+import { recordBatch } from './recording/record-batch';
+import { noteRecordingStopped } from './recording/stop';
+import type { RecorderServices } from './services';
+import { writeRecords } from './write';
+
+let queue: Promise<unknown> = Promise.resolve();
+let isNewLaunch = true;
+/** Fixes whose write failed. They are tried again with the next batch, for as long as the process lives. */
+let unsaved: Fix[] = [];
+
+/** Deliveries and checks can overlap, so each waits for the one before it. */
+function inTurn<T>(task: () => Promise<T>): Promise<T> {
+  const result = queue.then(task);
+  queue = result.catch(() => undefined);
+  return result;
+}
+
+/** Call once, as the process starts. From then on fixes are recorded, with or without a screen. */
+export function startRecorder(services: RecorderServices): void {
+  isNewLaunch = true;
+  unsaved = [];
+  services.location.onFixes((fixes) => inTurn(() => receive(services, fixes)));
+}
+
+export function retryUnsavedFixes(services: RecorderServices): Promise<void> {
+  return inTurn(() => receive(services, []));
+}
+
+async function receive(services: RecorderServices, fixes: Fix[]): Promise<void> {
+  unsaved = unsaved.concat(fixes);
+  try {
+    if (await mayRecord(services)) await recordBatch(services, unsaved);
+    unsaved = [];
+    changes.setState({ writeError: null });
+    await postponeReminder(services);
+  } catch (error) {
+    const isKnown = changes.getState().writeError !== null;
+    changes.setState({ writeError: error });
+    if (!isKnown) await warnOfFailure(services);
+  }
+}
+
+async function mayRecord(services: RecorderServices): Promise<boolean> {
+  // A fix can beat the first screen to the launch check, and would then stretch a session over the gap.
+  const isCheckDue = isNewLaunch && services.isInForeground();
+  const wasStopped = readRecorderState(openDatabase(services)).stoppedAt !== null;
+  if (isCheckDue) return !isBlocked(await check(services));
+  return !wasStopped || !isBlocked(statusOf(await services.location.getAccess()));
+}
+
+/** Looks at what the phone allows, and notes that recording works or has stopped. */
+export function checkRecording(services: RecorderServices): Promise<RecordingStatus> {
+  return inTurn(() => check(services));
+}
+
+async function check(services: RecorderServices): Promise<RecordingStatus> {
+  const access = await services.location.getAccess();
+  const status = statusOf(access);
+  const hasStopped = isBlocked(status) || (isNewLaunch && access.permission === 'while-using');
+  await writeRecords(services, (db, now) => {
+    const repaired = repairClock(db, now, []);
+    if (hasStopped) return repaired.concat(noteRecordingStopped(db, now));
+    updateRecorderState(db, { workingAt: now });
+    return repaired;
+  });
+  isNewLaunch = false;
+  return status;
+}
+
+/** For each return to the app. The phone cannot say whether updates still flow, so they are always started anew. */
+export async function resumeRecording(services: RecorderServices): Promise<RecordingStatus> {
+  const status = await checkRecording(services);
+  await postponeReminder(services);
+  if (isBlocked(status)) return status;
+
+  const t = translatorOf(services);
+  try {
+    await services.location.startRecording({ title: t('notices.recordingTitle'), body: t('notices.recordingBody') });
+    return status;
+  } catch {
+    return 'failed';
+  }
+}
