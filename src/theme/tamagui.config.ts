@@ -1,0 +1,39 @@
+import { MPLUS1p_400Regular } from '@expo-google-fonts/m-plus-1p/400Regular';
+import { MPLUS1p_700Bold } from '@expo-google-fonts/m-plus-1p/700Bold';
+import { shorthands, tokens } from '@tamagui/config/v5';
+import { animations } from '@tamagui/config/v5-reanimated';
+import { createFont, createTamagui } from 'tamagui';
+
+import { APPEARANCE_OPTIONS, type OptionOf } from '@/lib/appearance/options';
+
+import { paletteOf, type Palette } from './palettes';
+
+/** M PLUS 1p has every kanji in the catalogue, and the macrons of its English names. */
+export const FONT_FILES = { MPLUS1p_400Regular, MPLUS1p_700Bold };
+
+const TYPE_SCALE = {
+  size: { caption: 12, note: 13, body: 15, true: 15, title: 18, heading: 24, figure: 40 },
+  lineHeight: { caption: 17, note: 19, body: 22, true: 22, title: 26, heading: 33, figure: 52 },
+};
+
+const themes = Object.fromEntries(APPEARANCE_OPTIONS.theme.map((theme) => [theme, paletteOf(theme)]));
+
+export const tamaguiConfig = createTamagui({
+  animations,
+  shorthands,
+  tokens,
+  themes: themes as Record<OptionOf<'theme'>, Palette>,
+  // Each weight is a family of its own, since Android cannot pick a weight within a font loaded at run time.
+  fonts: {
+    regular: createFont({ family: 'MPLUS1p_400Regular', ...TYPE_SCALE }),
+    bold: createFont({ family: 'MPLUS1p_700Bold', ...TYPE_SCALE }),
+  },
+  settings: { defaultFont: 'regular', styleCompat: 'react-native' },
+});
+
+type Config = typeof tamaguiConfig;
+
+declare module 'tamagui' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Tamagui's way to type a config
+  interface TamaguiCustomConfig extends Config {}
+}
