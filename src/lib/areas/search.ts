@@ -1,4 +1,5 @@
-import { memoize, uniq } from 'lodash-es';
+import memoize from 'lodash-es/memoize';
+import uniq from 'lodash-es/uniq';
 import { toHiragana } from 'wanakana';
 
 import type { Area } from './area';
