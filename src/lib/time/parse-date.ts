@@ -27,25 +27,27 @@ const MONTH_NAME_THEN_DAY = /^([a-z]{3,})[-/. ]*(\d\d?)(?:st|nd|rd|th)?[-/, ]+(\
 const ANY_ORDER = /^(\d\d?)([-/.])(\d\d?)\2(\d{4}|\d\d?)$/;
 
 /**
- * Midnight in UTC on the date that lower-case `text` names, or null if there is no such date.
- * `order` applies only where the spelling leaves it open.
+ * Midnight in UTC on each different date that lower-case `text` can name.
+ * `orders` apply only where the spelling leaves the order open.
  */
-export function parseDate(text: string, order: DateOrder): number | null {
-  const yearFirst = YEAR_FIRST.exec(text) ?? DIGITS_ONLY.exec(text);
-  if (yearFirst) return midnight(Number(yearFirst[1]), Number(yearFirst[2]), Number(yearFirst[3]));
+export function possibleDates(text: string, orders: readonly DateOrder[]): number[] {
+  const open = ANY_ORDER.exec(text);
+  if (open) return [...new Set(orders.map((order) => dateInOrder(open, order)))].filter((date) => date !== null);
 
-  return parseInOrder(text, order) ?? parseWithMonthName(text) ?? parseWithEra(text);
+  const date = parseYearFirst(text) ?? parseWithMonthName(text) ?? parseWithEra(text);
+  return date === null ? [] : [date];
 }
 
-function parseInOrder(text: string, order: DateOrder): number | null {
-  const match = ANY_ORDER.exec(text);
-  if (!match) return null;
-  const [, first, separator, second, third] = match;
-
+function dateInOrder([, first, separator, second, third]: string[], order: DateOrder): number | null {
   if (order === 'year-first') return midnight(fullYear(first), Number(second), Number(third));
   if (order === 'day-first') return midnight(fullYear(third), Number(second), Number(first));
-  // No country puts the month first in a date with dots.
+  // Where dates are written with dots, the month never comes first.
   return separator === '.' ? null : midnight(fullYear(third), Number(first), Number(second));
+}
+
+function parseYearFirst(text: string): number | null {
+  const match = YEAR_FIRST.exec(text) ?? DIGITS_ONLY.exec(text);
+  return match && midnight(Number(match[1]), Number(match[2]), Number(match[3]));
 }
 
 function parseWithMonthName(text: string): number | null {
