@@ -53,7 +53,7 @@ export type SessionRow = [
   isBoundaryEnd: boolean,
 ];
 
-/** Plain checks, because a schema takes seconds over years of sessions on an engine with no JIT. */
+/** Plain checks, because with no JIT a schema would make reading a long history several times slower. */
 export function isSessionRow(row: unknown): row is SessionRow {
   return (
     Array.isArray(row) &&

@@ -63,7 +63,7 @@ export function parseBackup(text: string, now: number): Backup {
   return {
     ...content.data,
     windows: windows.map((window) => stoppedBy(window, createdAt)),
-    sessions: sessions.map(sessionOf).map((session) => (session.end > latest ? cutAt(session, createdAt) : session)),
+    sessions: sessions.map((row, index) => sessionOf(row, index, latest)),
   };
 }
 
@@ -82,18 +82,14 @@ function rowOf(session: Session, createdAt: number): SessionRow {
   return [session.areaCode, session.start, end, session.source, session.transit, session.isBoundaryEnd];
 }
 
-function sessionOf(row: unknown, index: number): ClosedSession {
+function sessionOf(row: unknown, index: number, latest: number): ClosedSession {
   if (!isSessionRow(row)) throw new FileProblemError({ kind: 'damaged', value: `sessions.${index}` });
   const [areaCode, start, end, source, transit, isBoundaryEnd] = row;
   if (findArea(areaCode)?.level !== 'municipality')
     throw new FileProblemError({ kind: 'unknown-code', value: areaCode });
   if (end < start) throw new FileProblemError({ kind: 'backwards', value: japanIso(end) });
+  if (end > latest) throw new FileProblemError({ kind: 'future', value: japanIso(end) });
   return { areaCode, start, end, source, transit, isBoundaryEnd };
-}
-
-/** For a session recorded while the phone's clock ran ahead. The town stays visited, and no stay is in the future. */
-function cutAt(session: ClosedSession, time: number): ClosedSession {
-  return { ...session, start: Math.min(session.start, time), end: time };
 }
 
 function stoppedBy(window: TransitWindow, time: number): TransitWindow {

@@ -6,7 +6,7 @@ import { MINUTE_MS } from '@/lib/time/units';
 import { possibleCodesByCell } from './csv-codes';
 import { dateOrdersOf } from './csv-date-order';
 import { possibleNumbers } from './csv-numbers';
-import { readCsvTable, type CsvRow } from './csv-table';
+import { plainWord, readCsvTable, type CsvRow } from './csv-table';
 import { FileProblemError, type FileProblemKind } from './problem';
 
 /** `name` is never read, and `minutes` is needed only by a row with no end. */
@@ -57,13 +57,13 @@ function readDuration(row: CsvRow): number {
 
 /** A row with no source was added by hand. */
 function readSource(row: CsvRow): Session['source'] {
-  const source = row.cells.source.toLowerCase() || 'manual';
+  const source = plainWord(row.cells.source) || 'manual';
   if (source === 'auto' || source === 'manual') return source;
   throw badCell('bad-source', row, 'source');
 }
 
 function readTransit(row: CsvRow): boolean {
-  const word = row.cells.transit.toLowerCase();
+  const word = plainWord(row.cells.transit);
   if (FALSE_WORDS.has(word)) return false;
   if (TRUE_WORDS.has(word)) return true;
   throw badCell('bad-transit', row, 'transit');

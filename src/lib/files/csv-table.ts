@@ -1,4 +1,4 @@
-import { maxBy } from 'lodash-es';
+import maxBy from 'lodash-es/maxBy';
 import Papa from 'papaparse';
 
 import { FileProblemError } from './problem';
@@ -47,7 +47,7 @@ function findHeader(text: string, requiredColumns: string[]): Header {
     splitRows(top, delimiter).data.map((values, rowIndex) => ({
       delimiter,
       rowIndex,
-      columns: values.map(columnName),
+      columns: values.map(plainWord),
     })),
   );
   const countRequired = ({ columns }: Header): number =>
@@ -68,12 +68,13 @@ function splitRows(text: string, delimiter: string): Papa.ParseResult<string[]> 
   return Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), { delimiter, newline: '\n' });
 }
 
-function columnName(value: string): string {
+/** A column's name or a keyword, whatever its case, width and padding. */
+export function plainWord(value: string): string {
   return value.normalize('NFKC').trim().toLowerCase();
 }
 
 function repeatsHeader(values: string[], columns: string[]): boolean {
-  return values.every((value, index) => columnName(value) === columns[index]);
+  return values.every((value, index) => plainWord(value) === columns[index]);
 }
 
 function overflows(values: string[], columns: string[]): boolean {

@@ -1,6 +1,6 @@
 const CAUSES = {
   'too-large': 'The file is over the size limit',
-  empty: 'The file is empty',
+  empty: 'The file holds no records',
   foreign: 'The file is not of the expected kind',
   truncated: 'The backup is cut short',
   damaged: 'The backup is damaged',
