@@ -1,0 +1,19 @@
+import { colord } from 'colord';
+
+export const PAPER = '#FBF7EE';
+
+export const INDIGO = '#1F3A6E';
+export const RED = '#C8401E';
+export const PINE = '#275E45';
+export const PLUM = '#68305F';
+export const OCHRE = '#D9951F';
+export const TEAL = '#17718A';
+export const BARK = '#553526';
+export const ROSE = '#D65A7C';
+
+/** The same ink laid on thinly. It is opaque, so that it hides what lies behind. */
+export function pale(ink: string, strength = 0.25): string {
+  const [from, to] = [colord(PAPER).toRgb(), colord(ink).toRgb()];
+  const mix = (channel: 'r' | 'g' | 'b'): number => from[channel] + (to[channel] - from[channel]) * strength;
+  return colord({ r: mix('r'), g: mix('g'), b: mix('b') }).toHex();
+}
