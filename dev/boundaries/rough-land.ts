@@ -8,7 +8,7 @@ import whichPolygon from 'which-polygon';
 
 import { offsetBy, type Point } from '@/lib/geo/point';
 
-import { areaShape, areaShapes, forClipping, type Piece } from '../../scripts/boundaries/shapes';
+import { areaShape, areaShapes, asPairs, type Piece } from '../../scripts/boundaries/shapes';
 
 const JAPAN_ISO_NUMBER = '392';
 const ISLET_RADIUS_METRES = 2000;
@@ -19,7 +19,7 @@ export function roughLand(points: Point[]): Piece[] {
   const japan = naturalEarthJapan();
   const landAt = whichPolygon(areaShapes([areaShape(JAPAN_ISO_NUMBER, japan)]));
   const islets = points.filter(({ lat, lon }) => !landAt([lon, lat])).map(isletAround);
-  return polygonClipping.union(forClipping([...japan, ...islets]));
+  return polygonClipping.union(asPairs([...japan, ...islets]));
 }
 
 function naturalEarthJapan(): Piece[] {

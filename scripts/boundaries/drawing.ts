@@ -5,7 +5,7 @@ import { presimplify } from 'topojson-simplify';
 import type { AreaShapes } from '@/lib/areas/area';
 
 import { type Borders, bordersOf } from './borders';
-import { type AreaShape, areaShape, areaShapes, forClipping, landArea, signedArea } from './shapes';
+import { type AreaShape, areaShape, areaShapes, asPairs, landArea, signedArea } from './shapes';
 
 // A corner is dropped when the triangle that it makes with its neighbours is small by all three measures below.
 /** In square degrees: about 15 hectares. */
@@ -29,7 +29,7 @@ export function drawingOf(shapes: AreaShape[]): AreaShapes {
     shapes.map(({ properties: { code } }) => {
       const pieces = feature({ ...borders, arcs }, borders.objects[code]).geometry.coordinates;
       // A union with nothing undoes any crossing that simplifying made, and winds the rings as RFC 7946 asks.
-      return areaShape(code, polygonClipping.union(forClipping(pieces)));
+      return areaShape(code, polygonClipping.union(asPairs(pieces)));
     }),
   );
 }

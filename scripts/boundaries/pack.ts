@@ -26,7 +26,7 @@ function packPolygon(code: string, piece: Piece): BoxedRecord {
   return { box: outline.box, bytes: writer.finish() };
 }
 
-function inGridUnits(ring: Ring): Ring {
+export function inGridUnits(ring: Ring): Ring {
   return withoutRepeats(ring.map((position) => position.map((degrees) => Math.round(degrees * UNITS_PER_DEGREE))));
 }
 

@@ -56,7 +56,7 @@ export function keyOf(position: Position): string {
   return position.join();
 }
 
-/** polygon-clipping types a position as a pair, where GeoJSON allows a third number. */
-export function forClipping(pieces: Piece[]): [number, number][][][] {
+/** polygon-clipping and polylabel type a position as a pair, where GeoJSON allows a third number. */
+export function asPairs(pieces: Piece[]): [number, number][][][] {
   return pieces as [number, number][][][];
 }

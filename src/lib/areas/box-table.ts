@@ -13,12 +13,14 @@ export type BoxTable = {
   record(id: number): Uint8Array;
 };
 
+/** Half of Flatbush's default: with no JIT, comparing boxes costs more than a deeper tree. */
+const BOXES_PER_NODE = 8;
 const WORD_BYTES = Uint32Array.BYTES_PER_ELEMENT;
 const HEADER_BYTES = 2 * WORD_BYTES;
 
 /** Lays out the size of the index, the number of records, the index, where each record starts, and the records. */
 export function packBoxTable(records: BoxedRecord[]): BoxedRecord {
-  const index = new Flatbush(records.length, undefined, Int32Array);
+  const index = new Flatbush(records.length, BOXES_PER_NODE, Int32Array);
   for (const { box } of records) index.add(...box);
   index.finish();
 

@@ -2,15 +2,15 @@ import { PbfReader } from 'pbf';
 
 import type { AreaLookup } from '@/lib/areas/area';
 import { type BoxTable, openBoxTable, type ReadBytes } from '@/lib/areas/box-table';
-import { encloses, type Outline, shareOfReach, UNITS_PER_DEGREE } from '@/lib/areas/outline';
+import { encloses, openOutline, type Outline, shareOfReach, UNITS_PER_DEGREE } from '@/lib/areas/outline';
 import { offsetBy, type Point } from '@/lib/geo/point';
 
 export type { ReadBytes };
 
 /** Piers, bridges and the seams between prefectures lie outside every polygon. */
 const REACH_METRES = 200;
-/** A journey stays among a few polygons at a time, and the largest takes about 20 KB. */
-const CACHED_POLYGONS = 64;
+/** A journey stays among a few polygons at a time. */
+const CACHED_POLYGONS = 32;
 
 type PackedPolygon = { code: string; outline: Outline };
 
@@ -66,7 +66,5 @@ function cachedPolygons(polygons: BoxTable): (id: number) => PackedPolygon {
 
 function openPolygon(record: Uint8Array): PackedPolygon {
   const reader = new PbfReader(record);
-  const code = reader.readString();
-  const bytes = reader.readBytes();
-  return { code, outline: openBoxTable((offset, length) => bytes.subarray(offset, offset + length)) };
+  return { code: reader.readString(), outline: openOutline(reader.readBytes()) };
 }

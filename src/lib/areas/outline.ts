@@ -1,21 +1,31 @@
 import { PbfReader } from 'pbf';
 
-import type { BoxTable } from '@/lib/areas/box-table';
+import { type BoxTable, openBoxTable } from '@/lib/areas/box-table';
 
 /** Packed coordinates are whole numbers of this grid, whose step is about a metre. */
 export const UNITS_PER_DEGREE = 100_000;
 
 /**
  * The rings of one polygon, holes included, cut into short runs of edges so that a question about a point decodes only
- * the runs that matter. A run is a list of east and north steps, the first of them from 0°, 0°.
+ * the runs that matter.
  */
-export type Outline = BoxTable;
+export type Outline = {
+  search: BoxTable['search'];
+  /** A run as steps east and north in turn, the first pair from 0°, 0°. */
+  steps(id: number): number[];
+};
+
+export function openOutline(bytes: Uint8Array): Outline {
+  const runs = openBoxTable((offset, length) => bytes.subarray(offset, offset + length));
+  const decoded: Record<number, number[]> = {};
+  return { search: runs.search, steps: (id) => (decoded[id] ??= decodeSteps(runs.record(id))) };
+}
 
 /** A point is inside when a line from it to the east crosses the outline an odd number of times. */
 export function encloses(outline: Outline, x: number, y: number): boolean {
   let inside = false;
   for (const id of outline.search(x, y, Infinity, y)) {
-    const steps = stepsOf(outline, id);
+    const steps = outline.steps(id);
     let fromX = steps[0] - x;
     let fromY = steps[1] - y;
     for (let i = 2; i < steps.length; i += 2) {
@@ -37,7 +47,7 @@ export function encloses(outline: Outline, x: number, y: number): boolean {
 export function shareOfReach(outline: Outline, x: number, y: number, reachX: number, reachY: number): number {
   let nearest = Infinity;
   for (const id of outline.search(x - reachX, y - reachY, x + reachX, y + reachY)) {
-    const steps = stepsOf(outline, id);
+    const steps = outline.steps(id);
     let fromX = (steps[0] - x) / reachX;
     let fromY = (steps[1] - y) / reachY;
     for (let i = 2; i < steps.length; i += 2) {
@@ -57,8 +67,8 @@ function distanceFromOrigin(fromX: number, fromY: number, stepX: number, stepY: 
   return Math.hypot(fromX + alongEdge * stepX, fromY + alongEdge * stepY);
 }
 
-function stepsOf(outline: Outline, id: number): number[] {
-  const reader = new PbfReader(outline.record(id));
+function decodeSteps(run: Uint8Array): number[] {
+  const reader = new PbfReader(run);
   const steps: number[] = [];
   while (reader.pos < reader.length) steps.push(reader.readSVarint());
   return steps;
