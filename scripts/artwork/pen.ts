@@ -1,6 +1,8 @@
 // The origin is the middle of the stamp and y points down. A scene shows out to 80, and the paper ends at 100.
 import { range, uniqueId } from 'lodash-es';
 
+import { PAPER } from './inks';
+
 /** SVG elements, from the back to the front. */
 export type Art = string | Art[];
 
