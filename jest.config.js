@@ -10,7 +10,6 @@ const MODULE_PACKAGES = [
   'lodash-es',
   'lucide-react-native',
   '@rnmapbox',
-  'geobuf',
   'pbf',
   'flatbush',
   'flatqueue',

@@ -3,7 +3,7 @@ export type SqlValue = string | number | null;
 /** The part of expo-sqlite's connection that the app uses. */
 export type Database = {
   execSync(sql: string): void;
-  runSync(sql: string, params: SqlValue[]): { lastInsertRowId: number };
+  runSync(sql: string, params: SqlValue[]): void;
   getAllSync<Row>(sql: string, params: SqlValue[]): Row[];
   withTransactionSync(task: () => void): void;
 };

@@ -4,7 +4,7 @@ import type { Database, SqlValue } from './database';
 import { insertRows } from './insert-rows';
 
 const COLUMNS = 'area_code, start_at, end_at, source, transit, is_boundary_end';
-const PAGE_SIZE = 1000;
+export const SESSIONS_PER_PAGE = 1000;
 
 type Row = Omit<StoredSession, 'transit' | 'isBoundaryEnd'> & { transit: number; isBoundaryEnd: number };
 
@@ -15,17 +15,15 @@ function valuesOf({ areaCode, start, end, source, transit, isBoundaryEnd }: Sess
 function select(db: Database, clauses: string, params: SqlValue[]): StoredSession[] {
   const sql = `SELECT id, area_code AS areaCode, start_at AS start, end_at AS "end", source, transit,
     is_boundary_end AS isBoundaryEnd FROM sessions ${clauses}`;
-  return db
-    .getAllSync<Row>(sql, params)
-    .map(({ id, areaCode, start, end, source, transit, isBoundaryEnd }) => ({
-      id,
-      areaCode,
-      start,
-      end,
-      source,
-      transit: transit === 1,
-      isBoundaryEnd: isBoundaryEnd === 1,
-    }));
+  return db.getAllSync<Row>(sql, params).map(({ id, areaCode, start, end, source, transit, isBoundaryEnd }) => ({
+    id,
+    areaCode,
+    start,
+    end,
+    source,
+    transit: transit === 1,
+    isBoundaryEnd: isBoundaryEnd === 1,
+  }));
 }
 
 export function insertSessions(db: Database, sessions: Session[]): void {
@@ -76,7 +74,7 @@ export function sessionsSince(db: Database, time: number): StoredSession[] {
 
 /** Every session, oldest first, so that an export never holds all of history at once. */
 export function* sessionPages(db: Database): Iterable<StoredSession[]> {
-  const order = `ORDER BY start_at, id LIMIT ${PAGE_SIZE}`;
+  const order = `ORDER BY start_at, id LIMIT ${SESSIONS_PER_PAGE}`;
   let page = select(db, order, []);
   while (page.length > 0) {
     yield page;

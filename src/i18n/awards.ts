@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { groupOf, type AppearanceOption } from '@/lib/appearance/options';
+import { groupOf, type AppearanceChoice } from '@/lib/appearance/options';
 import type { Language } from '@/lib/settings/settings';
 import type { Trophy } from '@/lib/trophies/trophy';
 
@@ -9,7 +9,7 @@ import { translator } from './i18n';
 /** A restore can earn dozens at once, and a notice has room for only a few names. */
 const MOST_NAMES = 3;
 
-export function describeOption(option: AppearanceOption, t: TFunction): string {
+export function describeOption(option: AppearanceChoice, t: TFunction): string {
   return t('appearance.groupAndOption', {
     group: t(`appearance.groups.${groupOf(option)}`),
     option: t(`appearance.options.${option}`),
@@ -30,4 +30,10 @@ export function describeAwards(earned: Trophy[], language: Language): { title: s
     title: earned.length === 1 ? t('trophies.earnedOne') : t('trophies.earnedSeveral', { number: earned.length }),
     body: lines.join('\n'),
   };
+}
+
+/** Names the trophy that opens a locked option, unless that would give a hidden one away. */
+export function describeLock(trophy: Trophy, language: Language): string {
+  const t = translator(language);
+  return trophy.hint ? t('appearance.lockedByHidden') : t('appearance.lockedBy', { trophy: trophy.name[language] });
 }

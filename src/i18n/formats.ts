@@ -2,6 +2,7 @@ import 'dayjs/locale/ja';
 
 import { areaName, areaOf } from '@/lib/areas/catalogue';
 import type { Language } from '@/lib/settings/settings';
+import type { StayProgress } from '@/lib/tiers/open-session';
 import { japanClock, japanDay } from '@/lib/time/japan';
 import { MINUTE_MS } from '@/lib/time/units';
 
@@ -11,7 +12,7 @@ import { translator } from './i18n';
 const DAYS_FROM_HOURS = 100;
 const GROUPED = new Intl.NumberFormat('en-US');
 
-type DateStyle = 'date' | 'day' | 'month' | 'year' | 'time' | 'dateTime';
+type DateStyle = 'date' | 'day' | 'month' | 'time' | 'dateTime';
 
 export type Formats = {
   number(value: number): string;
@@ -21,7 +22,10 @@ export type Formats = {
   /** In Japan time, wherever the phone is. */
   date(time: number, style?: DateStyle): string;
   timeSpan(start: number, end: number | null): string;
+  nextTier(progress: StayProgress): string;
   area(code: string): string;
+  /** The reading in Japanese, and the Japanese name in English. */
+  otherName(code: string): string;
   prefectureOf(code: string): string;
 };
 
@@ -54,6 +58,13 @@ export function formatsFor(language: Language): Formats {
     return t('formats.span', { from, to: endDay + date(end, 'time') });
   }
 
+  function nextTier({ tier, next }: StayProgress): string {
+    if (!next) return t('map.topTier');
+    const time = duration(Math.ceil(next.remainingMs / MINUTE_MS) * MINUTE_MS);
+    if (!tier) return t('map.toCount', { time });
+    return t('map.toTier', { time, tier: t(`tiers.${next.tier}`).toLowerCase() });
+  }
+
   return {
     number,
     fraction: (have, total) => `${number(have)} / ${number(total)}`,
@@ -61,7 +72,9 @@ export function formatsFor(language: Language): Formats {
     duration,
     date,
     timeSpan,
+    nextTier,
     area,
+    otherName: (code) => (language === 'ja' ? areaOf(code).nameKana : areaOf(code).nameJa),
     prefectureOf: (code) => area(areaOf(code).prefCode),
   };
 }

@@ -7,19 +7,19 @@ import { readSummaries } from '@/db/summaries';
 import { activeWindow } from '@/db/transit-windows';
 import { SETTLED_MS } from '@/lib/recording/departure';
 import { closedAt, type ClosedSession, type Session } from '@/lib/recording/session';
-import { withOpenSession } from '@/lib/tiers/open-session';
-import { visitsOf } from '@/lib/tiers/visits';
 import { japanDay } from '@/lib/time/japan';
 import { progressOf } from '@/lib/trophies/rules';
 import { TROPHIES } from '@/lib/trophies/trophies';
 import type { Trophy } from '@/lib/trophies/trophy';
+
+import { visitsAt } from './reading';
 
 /** Awards each trophy of the current difficulty whose rule is now met, and returns those. */
 export function awardTrophies(db: Database, now: number): Trophy[] {
   const { difficulty } = readSettings(db);
   const settled = settledPartOfOpenSession(db, now);
   const facts = {
-    visits: visitsOf(withOpenSession(readSummaries(db), settled, now), difficulty),
+    visits: visitsAt({ summaries: readSummaries(db), open: settled }, difficulty, now),
     mostTownsInADay: mostTownsInADay(db, settled),
   };
   const held = new Set(readAwards(db).map((award) => award.trophyId));

@@ -7,13 +7,21 @@ type Changes = {
   revision: number;
   /** The latest trophies earned while the app was in view. */
   earned: Trophy[];
-  /** Why a write that the user did not ask for, such as a batch of fixes, failed. */
-  writeError: unknown;
+  /** Why the records could not be opened, or a batch of fixes stored. */
+  storageError: unknown;
 };
 
 /** How services, which know nothing of screens, tell them that something happened. */
-export const changes = createStore<Changes>(() => ({ revision: 0, earned: [], writeError: null }));
+export const changes = createStore<Changes>(() => ({ revision: 0, earned: [], storageError: null }));
 
 export function signalChange(): void {
   changes.setState(({ revision }) => ({ revision: revision + 1 }));
+}
+
+export function reportStorageError(storageError: unknown): void {
+  changes.setState({ storageError });
+}
+
+export function clearStorageError(): void {
+  changes.setState({ storageError: null });
 }

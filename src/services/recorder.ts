@@ -2,7 +2,7 @@ import { readRecorderState, updateRecorderState } from '@/db/documents';
 import type { Fix } from '@/lib/recording/fix';
 import { isBlocked, statusOf, type RecordingStatus } from '@/lib/recording/status';
 
-import { changes } from './changes';
+import { changes, clearStorageError, reportStorageError } from './changes';
 import { openDatabase } from './database';
 import { postponeReminder, translatorOf, warnOfFailure } from './notices';
 import { repairClock } from './recording/clock-repair';
@@ -27,6 +27,7 @@ function inTurn<T>(task: () => Promise<T>): Promise<T> {
 export function startRecorder(services: RecorderServices): void {
   isNewLaunch = true;
   unsaved = [];
+  clearStorageError();
   services.location.onFixes((fixes) => inTurn(() => receive(services, fixes)));
 }
 
@@ -39,11 +40,11 @@ async function receive(services: RecorderServices, fixes: Fix[]): Promise<void> 
   try {
     if (await mayRecord(services)) await recordBatch(services, unsaved);
     unsaved = [];
-    changes.setState({ writeError: null });
+    clearStorageError();
     await postponeReminder(services);
   } catch (error) {
-    const isKnown = changes.getState().writeError !== null;
-    changes.setState({ writeError: error });
+    const isKnown = changes.getState().storageError !== null;
+    reportStorageError(error);
     if (!isKnown) await warnOfFailure(services);
   }
 }

@@ -2,10 +2,10 @@ import type { Award } from '@/lib/trophies/award';
 import { trophyUnlocking } from '@/lib/trophies/trophies';
 import type { Trophy } from '@/lib/trophies/trophy';
 
-import { DEFAULT_APPEARANCE, type Appearance, type AppearanceGroup } from './options';
+import { DEFAULT_APPEARANCE, type Appearance, type AppearanceChoice, type AppearanceGroup } from './options';
 
 /** The trophy that has yet to be earned before this option can be applied. */
-export function lockOn(option: Appearance[AppearanceGroup], awards: Award[]): Trophy | undefined {
+export function lockOn(option: AppearanceChoice, awards: Award[]): Trophy | undefined {
   const trophy = option === 'system' ? undefined : trophyUnlocking(option);
   return awards.some((award) => award.trophyId === trophy?.id) ? undefined : trophy;
 }

@@ -42,6 +42,13 @@ export const DEFAULT_APPEARANCE: Appearance = {
 
 export const APPEARANCE_GROUPS = Object.keys(APPEARANCE_OPTIONS) as AppearanceGroup[];
 
-export function groupOf(option: AppearanceOption): AppearanceGroup {
-  return APPEARANCE_GROUPS.filter((group) => APPEARANCE_OPTIONS[group].some((id) => id === option))[0];
+export function groupOf(choice: AppearanceChoice): AppearanceGroup {
+  return APPEARANCE_GROUPS.filter((group) => choicesOf(group).includes(choice))[0];
+}
+
+/** An option, or the automatic theme. */
+export type AppearanceChoice = Appearance[AppearanceGroup];
+
+export function choicesOf(group: AppearanceGroup): readonly AppearanceChoice[] {
+  return group === 'theme' ? ['system', ...APPEARANCE_OPTIONS.theme] : APPEARANCE_OPTIONS[group];
 }

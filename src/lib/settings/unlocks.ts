@@ -7,6 +7,7 @@ export const HIGH_OPENS_AFTER_DAYS = 30;
 /** The days under High after which each of the Vault's tools opens. */
 export const TOOL_OPENS_AFTER_DAYS = { history: 0, 'next-move': 7, replay: 14, rings: 30 } as const;
 export type VaultTool = keyof typeof TOOL_OPENS_AFTER_DAYS;
+export const VAULT_TOOLS = Object.keys(TOOL_OPENS_AFTER_DAYS) as VaultTool[];
 
 function daysLeft(goalDays: number, elapsedMs: number): number {
   return Math.max(0, goalDays - Math.floor(Math.max(0, elapsedMs) / DAY_MS));

@@ -7,6 +7,8 @@ import type { Fix } from '@/lib/recording/fix';
 import type { Session } from '@/lib/recording/session';
 import { forgetFuture, pullBackFor, type PullBack } from '@/lib/recording/wrong-clock';
 
+import { noteRecordingStopped } from './stop';
+
 /**
  * Lets recording go on after the phone's clock has been changed, and does nothing otherwise.
  * `waiting` are the fixes about to be stored, oldest first. Returns the sessions that it touched.
