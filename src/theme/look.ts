@@ -10,6 +10,7 @@ import { edgeOf, UI_STYLES, type Edge, type UiStyle } from './ui-styles';
 export type Look = UiStyle & {
   theme: OptionOf<'theme'>;
   scheme: Scheme;
+  statusBar: Scheme;
   palette: Palette;
   edge: Edge;
   dye: Dye;
@@ -30,5 +31,6 @@ export function lookOf(appearance: Appearance, systemScheme: Scheme): Look {
     unvisited: dye.unvisited,
     accent: palette.accent,
   };
-  return { ...uiStyle, theme, scheme, palette, edge: edgeOf(uiStyle, palette), dye, mapPaint };
+  const statusBar = scheme === 'dark' ? 'light' : 'dark';
+  return { ...uiStyle, theme, scheme, statusBar, palette, edge: edgeOf(uiStyle, palette), dye, mapPaint };
 }

@@ -11,6 +11,8 @@ import { paletteOf, type Palette } from './palettes';
 /** M PLUS 1p has every kanji in the catalogue, and the macrons of its English names. */
 export const FONT_FILES = { MPLUS1p_400Regular, MPLUS1p_700Bold };
 
+export const INPUT_FONT = { fontFamily: 'MPLUS1p_400Regular', fontSize: 16 };
+
 const TYPE_SCALE = {
   size: { caption: 12, note: 13, body: 15, true: 15, title: 18, heading: 24, figure: 40 },
   lineHeight: { caption: 17, note: 19, body: 22, true: 22, title: 26, heading: 33, figure: 52 },

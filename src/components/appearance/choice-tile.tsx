@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { View, XStack } from 'tamagui';
+
+import { Icon } from '@/components/ui/icon';
+import { Tappable } from '@/components/ui/tappable';
+import { Text } from '@/components/ui/text';
+import { useColumns } from '@/hooks/use-columns';
+import { useWords } from '@/hooks/use-words';
+import { describeLock } from '@/i18n/awards';
+import { lockOn } from '@/lib/appearance/locks';
+import { groupOf, type AppearanceChoice } from '@/lib/appearance/options';
+import { useStored } from '@/store/use-stored';
+
+import { Swatch } from './swatch';
+
+export function ChoiceTile({ choice }: { choice: AppearanceChoice }): ReactNode {
+  const { t, language } = useWords();
+  const columns = useColumns();
+  const isInUse = useStored((stored) => stored.settings[groupOf(choice)] === choice);
+  const lock = useStored((stored) => lockOn(choice, stored.awards));
+  const name = t(`appearance.options.${choice}`);
+
+  return (
+    <Tappable
+      label={[name, isInUse && t('appearance.inUse'), lock && describeLock(lock, language)].filter(Boolean).join(', ')}
+      onPress={() => router.push(`/preview/${choice}`)}
+      width={`${Math.floor(100 / columns)}%`}
+      p={4}
+      pb={8}
+      gap={4}
+    >
+      <View
+        height={80}
+        rounded={12}
+        overflow="hidden"
+        borderWidth={isInUse ? 3 : 1}
+        borderColor={isInUse ? '$primary' : '$line'}
+      >
+        <Swatch choice={choice} />
+      </View>
+      <XStack items="center" justify="center" gap={4}>
+        {lock && <Icon glyph={Lock} color="muted" size={14} />}
+        {isInUse && <Icon glyph={Check} size={14} />}
+        <Text size="note" bold={isInUse} shrink={1}>
+          {name}
+        </Text>
+      </XStack>
+    </Tappable>
+  );
+}

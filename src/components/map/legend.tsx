@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { View, XStack, YStack } from 'tamagui';
+
+import { Text } from '@/components/ui/text';
+import { useLook } from '@/hooks/use-look';
+import { useWords } from '@/hooks/use-words';
+import { TIERS } from '@/lib/tiers/tier';
+
+const STEPS = ['unvisited', ...TIERS] as const;
+/** Where six names do not fit a line, the legend breaks into two even halves. */
+const HALVES = [STEPS.slice(0, 3), STEPS.slice(3)];
+
+export function Legend(): ReactNode {
+  const { t } = useWords();
+  const { dye } = useLook();
+  return (
+    <XStack role="group" aria-label={t('map.legend')} flexWrap="wrap" gap={3}>
+      {HALVES.map((half) => (
+        <XStack key={half[0]} grow={1} gap={3}>
+          {half.map((step) => (
+            <YStack key={step} grow={1} gap={2}>
+              <View height={8} rounded={2} bg={dye[step]} />
+              <Text size="caption" text="center" maxFontSizeMultiplier={1.4}>
+                {t(`tiers.${step}`)}
+              </Text>
+            </YStack>
+          ))}
+        </XStack>
+      ))}
+    </XStack>
+  );
+}

@@ -1,0 +1,66 @@
+import chunk from 'lodash-es/chunk';
+import type { ReactElement, ReactNode } from 'react';
+import { View, XStack } from 'tamagui';
+
+import { Card } from '@/components/ui/card';
+import { ListBody } from '@/components/ui/list-body';
+import { Meter } from '@/components/ui/meter';
+import { Text } from '@/components/ui/text';
+import { useColumns } from '@/hooks/use-columns';
+import { useWords } from '@/hooks/use-words';
+import type { Difficulty } from '@/lib/settings/settings';
+import type { Slot } from '@/lib/trophies/shelf';
+import { useStored } from '@/store/use-stored';
+
+import { ShelfSlot } from './shelf-slot';
+
+type Line = { kind: 'heading' | 'slots'; difficulty: Difficulty; slots: Slot[] };
+type Props = { shelves: Record<Difficulty, Slot[]>; children: ReactElement };
+
+/** Both shelves in one list, the current difficulty's first. `children` scroll above them. */
+export function Shelves({ shelves, children }: Props): ReactNode {
+  const { t } = useWords();
+  const current = useStored((stored) => stored.settings.difficulty);
+  const columns = useColumns();
+
+  const order: Difficulty[] = current === 'normal' ? ['normal', 'high'] : ['high', 'normal'];
+  const lines = order.flatMap((difficulty): Line[] => [
+    { kind: 'heading', difficulty, slots: shelves[difficulty] },
+    ...chunk(shelves[difficulty], columns).map((slots): Line => ({ kind: 'slots', difficulty, slots })),
+  ]);
+
+  const heading = ({ difficulty, slots }: Line): ReactElement => {
+    const named = { difficulty: t(`difficulty.names.${difficulty}`) };
+    const earned = slots.filter((slot) => slot.state === 'earned');
+    return (
+      <Card mt={24} mb={8}>
+        <Meter title={t('trophies.shelf', named)} have={earned.length} total={slots.length} />
+        {difficulty !== current && (
+          <Text size="note" color="$muted">
+            {t('trophies.otherShelf', named)}
+          </Text>
+        )}
+      </Card>
+    );
+  };
+
+  const row = ({ difficulty, slots }: Line): ReactElement => (
+    <XStack>
+      {slots.map((slot, column) => (
+        <View key={column} width={`${100 / columns}%`}>
+          <ShelfSlot slot={slot} dimmed={difficulty !== current} />
+        </View>
+      ))}
+    </XStack>
+  );
+
+  return (
+    <ListBody
+      data={lines}
+      keyExtractor={({ kind, slots }) => `${kind}-${slots[0].id}`}
+      getItemType={(line) => line.kind}
+      renderItem={({ item }) => (item.kind === 'heading' ? heading(item) : row(item))}
+      ListHeaderComponent={children}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { YStack } from 'tamagui';
+
+import { useWords } from '@/hooks/use-words';
+
+import { ProgressBar } from './progress-bar';
+import { Spread } from './spread';
+import { Text } from './text';
+
+/** A name, "31 / 47", and the bar for it. */
+export function Meter({ title, have, total }: { title: string; have: number; total: number }): ReactNode {
+  const { format } = useWords();
+  return (
+    <YStack gap={6} grow={1} shrink={1}>
+      <Spread>
+        <Text shrink={1}>{title}</Text>
+        <Text bold>{format.fraction(have, total)}</Text>
+      </Spread>
+      <ProgressBar share={have / total} />
+    </YStack>
+  );
+}
