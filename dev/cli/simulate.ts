@@ -1,0 +1,54 @@
+import { parseArgs } from 'node:util';
+
+import { readAwards } from '@/db/awards';
+import type { CsvRow } from '@/lib/files/csv-table';
+import type { Fix } from '@/lib/recording/fix';
+import { parseJapanTime } from '@/lib/time/parse';
+import { DAY_MS } from '@/lib/time/units';
+import { changes } from '@/services/changes';
+import { openDatabase } from '@/services/database';
+import { exportContent } from '@/services/exporting';
+
+import { ensureBoundaries } from '../../scripts/boundaries/ensure';
+import { boundariesOnDisk } from '../../scripts/boundaries/read';
+import { nodeStorage } from '../stand-ins/node-storage';
+import { standInPhone } from '../stand-ins/phone';
+import { numberIn, readCsvFile, runCommand } from './command';
+
+const USAGE = 'Usage: npm run -s simulate -- FILE.csv [--print csv|geojson|trophies]';
+
+/** A fix that goes back less than this came late or twice. One that goes back more shows the clock being put right. */
+const CLOCK_CHANGE_MS = 30 * DAY_MS;
+
+function fixOf(row: CsvRow): Fix {
+  const time = parseJapanTime(row.cells.time);
+  if (time === null) {
+    throw new Error(`Line ${row.line}: time is not a date, year first, with a time of day ("${row.cells.time}").`);
+  }
+  const accuracyMetres = row.cells.accuracy ? numberIn(row, 'accuracy') : null;
+  return { time, lat: numberIn(row, 'lat'), lon: numberIn(row, 'lon'), accuracyMetres };
+}
+
+runCommand(async () => {
+  const options = { print: { type: 'string', default: 'csv' } } as const;
+  const { positionals, values } = parseArgs({ options, allowPositionals: true });
+  const print = (['csv', 'geojson', 'trophies'] as const).find((kind) => kind === values.print);
+  if (positionals.length !== 1 || !print) throw new Error(USAGE);
+  const fixes = readCsvFile(positionals[0], ['time', 'lat', 'lon']).map(fixOf);
+
+  await ensureBoundaries();
+  const phone = standInPhone(nodeStorage(), boundariesOnDisk(), 0);
+  phone.language = 'ja';
+  for (const fix of fixes) {
+    if (fix.time > phone.time || fix.time < phone.time - CLOCK_CHANGE_MS) phone.time = fix.time;
+    await phone.location.deliver([fix]);
+    const { storageError } = changes.getState();
+    if (storageError) throw storageError;
+  }
+
+  const pieces =
+    print === 'trophies'
+      ? readAwards(openDatabase(phone)).map((award) => `${award.trophyId}\n`)
+      : (await exportContent(phone, print)).pieces;
+  for (const piece of pieces) process.stdout.write(piece);
+});
