@@ -13,7 +13,7 @@ export function deleteFixAt(db: Database, time: number): void {
   db.runSync('DELETE FROM fixes WHERE time = ?', [time]);
 }
 
-export function latestFixTime(db: Database, notAfter: number): number | null {
+export function latestFixTime(db: Database, notAfter = Number.MAX_SAFE_INTEGER): number | null {
   const sql = 'SELECT MAX(time) AS time FROM fixes WHERE time <= ?';
   return db.getAllSync<{ time: number | null }>(sql, [notAfter])[0].time;
 }

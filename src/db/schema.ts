@@ -27,6 +27,8 @@ const MIGRATIONS = [
   CREATE INDEX sessions_by_end ON sessions (end_at);
 
   CREATE TABLE transit_windows (start_at INTEGER PRIMARY KEY, end_at INTEGER, stopped_at INTEGER);
+  CREATE INDEX transit_windows_by_end ON transit_windows (stopped_at, end_at);
+
   CREATE TABLE awards (trophy_id TEXT PRIMARY KEY, difficulty TEXT NOT NULL, earned_at INTEGER NOT NULL);
   CREATE TABLE documents (name TEXT PRIMARY KEY, json TEXT NOT NULL);
 

@@ -11,7 +11,11 @@ export function readWindows(db: Database): TransitWindow[] {
 
 /** The windows that had not ended before `time`. */
 export function windowsSince(db: Database, time: number): TransitWindow[] {
-  return db.getAllSync(`${SELECT} WHERE COALESCE(stopped_at, end_at, ?) >= ?`, [time, time]);
+  // Three searches of the index, so that years of commuting are never read.
+  const sql = `${SELECT} WHERE stopped_at >= ?
+    UNION ALL ${SELECT} WHERE stopped_at IS NULL AND end_at >= ?
+    UNION ALL ${SELECT} WHERE stopped_at IS NULL AND end_at IS NULL`;
+  return db.getAllSync(sql, [time, time]);
 }
 
 export function activeWindow(db: Database, now: number): TransitWindow | null {

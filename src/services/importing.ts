@@ -2,7 +2,7 @@ import min from 'lodash-es/min';
 
 import { readAwards, saveAward } from '@/db/awards';
 import type { Database } from '@/db/database';
-import { readSettings, updateRecorderState, updateSettings } from '@/db/documents';
+import { readSettings, updateSettings } from '@/db/documents';
 import { saveWindows } from '@/db/transit-windows';
 import { unlockedAppearance } from '@/lib/appearance/locks';
 import { parseBackup, type Backup } from '@/lib/files/backup';
@@ -11,8 +11,8 @@ import { checkFileSize } from '@/lib/files/limits';
 import type { ClosedSession } from '@/lib/recording/session';
 import { clocksUnder, timeUnderHighMs } from '@/lib/settings/unlocks';
 
-import { letScreenDraw } from './pause';
 import { mergeIncoming } from './merging';
+import { letScreenDraw } from './pause';
 import type { RecorderServices, Services } from './services';
 import { writeRecords } from './write';
 
@@ -36,10 +36,14 @@ export async function mergeFile(services: RecorderServices, file: ImportedFile):
   await letScreenDraw();
   await writeRecords(services, (db, now) => {
     if (isBackup(file)) mergeBackupExtras(db, file, now);
-    // The session that a stray would reopen may be about to merge with one from the file.
-    updateRecorderState(db, { interrupted: null });
-    return mergeIncoming(db, file.sessions, now);
+    const sessions = file.sessions.map((session) => cutOffAt(session, now));
+    return mergeIncoming(db, sessions, now);
   });
+}
+
+/** The phone that made a backup may be a little ahead, and a session that reached past now would close the open one. */
+function cutOffAt(session: ClosedSession, now: number): ClosedSession {
+  return session.end <= now ? session : { ...session, start: Math.min(session.start, now), end: now };
 }
 
 function mergeBackupExtras(db: Database, backup: Backup, now: number): void {

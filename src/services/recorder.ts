@@ -36,10 +36,12 @@ export function retryUnsavedFixes(services: RecorderServices): Promise<void> {
 }
 
 async function receive(services: RecorderServices, fixes: Fix[]): Promise<void> {
-  unsaved = unsaved.concat(fixes);
+  const earlier = unsaved;
+  unsaved = earlier.concat(fixes);
   try {
-    if (await mayRecord(services)) await recordBatch(services, unsaved);
-    unsaved = [];
+    const isAllowed = await mayRecord(services);
+    if (isAllowed) await recordBatch(services, unsaved);
+    unsaved = isAllowed ? [] : earlier;
     clearStorageError();
     await postponeReminder(services);
   } catch (error) {

@@ -2,9 +2,10 @@ import { distanceMetres } from '@/lib/geo/point';
 import { HOUR_MS, MINUTE_MS } from '@/lib/time/units';
 
 import type { PlacedFix } from './fix';
+import type { Entry } from './recorder-state';
 import type { StoredSession } from './session';
 import { travelMs } from './speed';
-import { isInsideWindow, type TransitWindow } from './transit-window';
+import { isInsideWindow, spansWindowEdge, type TransitWindow } from './transit-window';
 
 /** A jump this long is a flight or a ferry, whose hours would otherwise go to the airport's or the port's town. */
 const UNSEEN_JOURNEY_METRES = 100_000;
@@ -20,14 +21,19 @@ type Departure = {
   lastFix: PlacedFix;
   /** The first fix elsewhere. */
   fix: PlacedFix;
-  enteredFast: boolean;
+  entry: Entry;
   leftFast: boolean;
+  /** Those that had not ended when the session began. */
   windows: TransitWindow[];
 };
 
 export function closeOnDeparture(session: StoredSession, departure: Departure): StoredSession {
-  const transit = session.transit || wasFlownOver(session, departure) || wasRiddenThrough(session, departure);
-  return { ...session, end: departureTime(departure), transit };
+  const { entry, fix, windows } = departure;
+  // Worked out afresh: a fix that comes late can show that the user had left before a window began or ended.
+  const isBoundaryEnd = entry.boarding || spansWindowEdge(session.start, fix.time, windows);
+  const wasRiddenThrough = !isBoundaryEnd && windows.some((window) => isInsideWindow(window, session.start));
+  const transit = session.transit || wasRiddenThrough || wasFlownOver(session, departure);
+  return { ...session, end: departureTime(departure), transit, isBoundaryEnd };
 }
 
 function isUnseenJourney({ lastFix, fix }: Departure): boolean {
@@ -42,12 +48,7 @@ function departureTime(departure: Departure): number {
 }
 
 function wasFlownOver(session: StoredSession, departure: Departure): boolean {
-  if (!departure.enteredFast) return false;
+  if (!departure.entry.fast) return false;
   if (departure.lastFix.time - session.start >= SETTLED_MS) return false;
   return departure.leftFast || isUnseenJourney(departure);
-}
-
-function wasRiddenThrough(session: StoredSession, { fix, windows }: Departure): boolean {
-  if (session.isBoundaryEnd) return false;
-  return windows.some((window) => isInsideWindow(window, session.start) && isInsideWindow(window, fix.time));
 }

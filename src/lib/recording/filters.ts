@@ -25,6 +25,11 @@ export function isNews(fix: Fix, { lastFix, ignoreUntil, stoppedAt }: RecorderSt
   return stoppedAt !== null || distanceMetres(lastFix, fix) >= MIN_MOVE_METRES;
 }
 
+/** The first fix after a stop can be a cached one, from before the gap. It counts from when recording resumed. */
+export function countedFrom(fix: Fix, { stoppedAt, workingAt }: RecorderState): number {
+  return stoppedAt !== null && fix.time < stoppedAt ? Math.max(stoppedAt, workingAt) : fix.time;
+}
+
 /** Gives the fix its area, or null when it is too vague to show that the user has left `currentArea`. */
 export function placeFix(fix: Fix, currentArea: string | null, areas: AreaLookup): PlacedFix | null {
   const placed = { ...fix, accuracyMetres: fix.accuracyMetres ?? SHARP_ACCURACY_METRES, areaCode: areas.locate(fix) };

@@ -1,4 +1,4 @@
-import { findArea } from '@/lib/areas/catalogue';
+import { municipalitiesOf } from '@/lib/areas/catalogue';
 import { startOfJapanDay } from '@/lib/time/japan';
 import { parseJapanTime } from '@/lib/time/parse';
 import { HOUR_MS } from '@/lib/time/units';
@@ -33,8 +33,9 @@ export function readManualEntry(
   const lengthMs = parseHours(entry.hours);
 
   const problems: EntryProblems = {};
-  if (!findArea(entry.prefCode)) problems.prefCode = 'no-prefecture';
-  else if (!findArea(entry.areaCode)) problems.areaCode = 'no-municipality';
+  const towns = municipalitiesOf(entry.prefCode);
+  if (towns.length === 0) problems.prefCode = 'no-prefecture';
+  else if (!towns.some((town) => town.code === entry.areaCode)) problems.areaCode = 'no-municipality';
   if (midnight === null) problems.date = 'bad-date';
   else if (midnight > now) problems.date = 'future-date';
   if (sinceMidnightMs === null) problems.time = 'bad-time';

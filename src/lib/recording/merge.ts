@@ -2,9 +2,9 @@ import isEqual from 'lodash-es/isEqual';
 
 import { endAt, spanOf, type Session, type Span, type StoredSession } from './session';
 
-/** Sessions that only touch do not overlap. Identical ones do, even with no length. */
+/** Sessions that only touch do not overlap. Two that begin together do, even with no length. */
 export function overlaps(a: Span, b: Span): boolean {
-  return (a.start < b.end && b.start < a.end) || (a.start === b.start && a.end === b.end);
+  return a.start === b.start || (a.start < b.end && b.start < a.end);
 }
 
 type MergePlan = {

@@ -1,8 +1,20 @@
 import type { PlacedFix } from './fix';
-import type { StoredSession } from './session';
 
-/** How things stood before the fix at `at` closed `session`. */
-export type Interruption = { at: number; session: StoredSession; lastFix: PlacedFix; enteredFast: boolean };
+/** How the open session began. */
+export type Entry = {
+  /** Faster than anything on the ground. */
+  fast: boolean;
+  /** As the first session of a transit window that found none open. */
+  boarding: boolean;
+};
+
+/** How to take back the fix at `at`, which changed the area. */
+export type Interruption = {
+  at: number;
+  before: Pick<RecorderState, 'stoppedAt' | 'lastClosedAt' | 'entry'> & { lastFix: PlacedFix };
+  /** The session that the fix closed, if one was open. */
+  closed: { areaCode: string; start: number; becameTransit: boolean } | null;
+};
 
 /** What the recorder carries from one fix to the next. It is stored, since Android may restart between any two. */
 export type RecorderState = {
@@ -15,9 +27,8 @@ export type RecorderState = {
   workingAt: number;
   /** When a session was last closed, to tell whether one was open as a transit window began. */
   lastClosedAt: number;
-  /** The open session was entered faster than anything on the ground. */
-  enteredFast: boolean;
-  /** Set while `lastFix` is one that closed a session, and so may yet prove to be a stray. */
+  entry: Entry;
+  /** Set while `lastFix` is one that changed the area, and so may yet prove to be a stray. */
   interrupted: Interruption | null;
 };
 
@@ -27,6 +38,6 @@ export const NEW_RECORDER_STATE: RecorderState = {
   stoppedAt: null,
   workingAt: 0,
   lastClosedAt: 0,
-  enteredFast: false,
+  entry: { fast: false, boarding: false },
   interrupted: null,
 };

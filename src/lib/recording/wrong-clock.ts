@@ -6,6 +6,8 @@ import type { RecorderState } from './recorder-state';
 const LONGEST_UNANCHORED_RUN_MS = 30 * DAY_MS;
 /** A clock that is set by hand can be moved more than once. */
 const SLACK_MS = DAY_MS;
+/** A flat battery can reset a clock to 1970 or 2000. A date before this is never the right one. */
+const EARLIEST_SOUND_TIME = Date.UTC(2020, 0, 1);
 
 /** The first and last of the stored times that are later than now. */
 export type FutureRun = { first: number; last: number };
@@ -14,10 +16,20 @@ export type FutureRun = { first: number; last: number };
 export type PullBack = { byMs: number; earliest: number; latest: number };
 
 /**
+ * The clock has gone back if the fix stored last lies in the future. It has come forward again if that fix was stored
+ * behind newer ones, and now is past them all. No session may span either jump.
+ */
+export function hasClockJumped(lastStoredAt: number | null, newestFixAt: number | null, now: number): boolean {
+  if (lastStoredAt === null || newestFixAt === null) return false;
+  return lastStoredAt > now || (lastStoredAt < newestFixAt && newestFixAt <= now);
+}
+
+/**
  * Records made under a clock that ran ahead really happened between the last sound fix and `resumesAt`, so they are
  * moved there. A run too long to fit is real history under a clock that has gone back, and must be left alone.
  */
 export function pullBackFor(run: FutureRun, lastSoundFixAt: number | null, resumesAt: number): PullBack | null {
+  if (resumesAt < EARLIEST_SOUND_TIME) return null;
   const roomMs = lastSoundFixAt === null ? LONGEST_UNANCHORED_RUN_MS : resumesAt - lastSoundFixAt + SLACK_MS;
   if (run.last - run.first > roomMs) return null;
   const earliest = lastSoundFixAt ?? 0;

@@ -5,45 +5,47 @@ import { pullBackFutureTimes, readFutureRun } from '@/db/future-times';
 import { sessionsSince } from '@/db/sessions';
 import type { Fix } from '@/lib/recording/fix';
 import type { Session } from '@/lib/recording/session';
-import { forgetFuture, pullBackFor, type PullBack } from '@/lib/recording/wrong-clock';
+import { forgetFuture, hasClockJumped, pullBackFor, type PullBack } from '@/lib/recording/wrong-clock';
 
-import { noteRecordingStopped } from './stop';
+import { endOpenSession } from './stop';
 
 /**
  * Lets recording go on after the phone's clock has been changed, and does nothing otherwise.
  * `waiting` are the fixes about to be stored, oldest first. Returns the sessions that it touched.
  */
 export function repairClock(db: Database, now: number, waiting: Fix[]): Session[] {
-  const lastSoundFixAt = latestFixTime(db, now);
-  const ended = endBrokenChain(db, lastSoundFixAt);
+  const state = forgetFuture(readRecorderState(db), now);
+  updateRecorderState(db, state);
+  const hasJumped = hasClockJumped(state.lastFix?.time ?? null, latestFixTime(db), now);
 
-  const run = readFutureRun(db, now);
-  const resumesAt = waiting.find((fix) => fix.time > (lastSoundFixAt ?? 0))?.time ?? now;
-  const pullBack = run && pullBackFor(run, lastSoundFixAt, resumesAt);
-  const moved = pullBack ? pullBackRecords(db, now, pullBack) : [];
-
-  updateRecorderState(db, forgetFuture(readRecorderState(db), now));
-  return ended.concat(moved);
+  const touched = [...(hasJumped ? endOpenSession(db) : []), ...pullBackFuture(db, now, waiting)];
+  if (hasJumped) updateRecorderState(db, { lastFix: null, ignoreUntil: latestFixTime(db, now - 1) ?? 0 });
+  return touched;
 }
 
-/** When the last fix stored is not the latest one up to now, the clock has jumped, and no session may span the jump. */
-function endBrokenChain(db: Database, lastSoundFixAt: number | null): Session[] {
-  const { lastFix } = readRecorderState(db);
-  if (!lastFix || lastFix.time === lastSoundFixAt) return [];
-  updateRecorderState(db, { workingAt: 0 });
-  const ended = noteRecordingStopped(db, 0);
-  updateRecorderState(db, { lastFix: null, ignoreUntil: lastSoundFixAt ?? 0 });
-  return ended;
+function pullBackFuture(db: Database, now: number, waiting: Fix[]): Session[] {
+  const run = readFutureRun(db, now);
+  if (!run) {
+    pullBackUnlockClocks(db, now, 0);
+    return [];
+  }
+  const lastSoundFixAt = latestFixTime(db, now);
+  const resumesAt = waiting.find((fix) => fix.time > (lastSoundFixAt ?? 0))?.time ?? now;
+  const pullBack = pullBackFor(run, lastSoundFixAt, resumesAt);
+  return pullBack ? pullBackRecords(db, now, pullBack) : [];
 }
 
 function pullBackRecords(db: Database, now: number, pullBack: PullBack): Session[] {
   const before = sessionsSince(db, now);
   pullBackFutureTimes(db, now, pullBack);
-  updateRecorderState(db, { ignoreUntil: pullBack.latest });
-
-  const { recordingStartedAt, highSince } = readSettings(db);
-  const pulled = (time: number | null): number | null =>
-    time !== null && time > now ? Math.min(now, time - pullBack.byMs) : time;
-  updateSettings(db, { recordingStartedAt: pulled(recordingStartedAt), highSince: pulled(highSince) });
+  pullBackUnlockClocks(db, now, pullBack.byMs);
   return [...before, ...sessionsSince(db, pullBack.earliest)];
+}
+
+function pullBackUnlockClocks(db: Database, now: number, byMs: number): void {
+  const settings = readSettings(db);
+  for (const clock of ['recordingStartedAt', 'highSince'] as const) {
+    const time = settings[clock];
+    if (time !== null && time > now) updateSettings(db, { [clock]: Math.min(now, time - byMs) });
+  }
 }
