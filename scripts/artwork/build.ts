@@ -1,4 +1,4 @@
-import { mkdir, rm } from 'node:fs/promises';
+import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { TROPHIES } from '@/lib/trophies/trophies';
@@ -13,27 +13,31 @@ const STAMP_FOLDER = 'assets/stamps';
 const STAMP_PIXELS = 768;
 const CONTACT_SHEET = 'screenshots/stamps.png';
 
-/** Taken from the id, so that adding a trophy leaves the other pictures as they are. */
+/** Taken from the id, so that a new trophy leaves the others as they are. Some large seeds give blotchy noise. */
 function inkSeed(id: string): number {
-  return Buffer.from(id).reduce((sum, byte) => sum + byte, 0);
+  return Buffer.from(id).reduce((sum, byte) => sum + byte, 0) % 100;
 }
 
-async function writeStamp(id: string): Promise<string> {
-  if (!STAMPS[id]) throw new Error(`The trophy ${id} has no scene in scripts/artwork/scenes.`);
-  const file = join(STAMP_FOLDER, `${id}.webp`);
+function stampFile(id: string): string {
+  return join(STAMP_FOLDER, `${id}.webp`);
+}
+
+async function writeStamp(id: string): Promise<void> {
+  if (!STAMPS[id]) throw new Error(`There is no scene for ${id} in scripts/artwork/scenes.`);
   await rasterize(pressed(framed(STAMPS[id]), inkSeed(id)), STAMP_PIXELS)
     .webp({ quality: 60, alphaQuality: 60, smartSubsample: true })
-    .toFile(file);
-  return file;
+    .toFile(stampFile(id));
 }
 
-async function main(): Promise<void> {
-  await rm(STAMP_FOLDER, { recursive: true, force: true });
+/** Draws the stamps that are named, or else every stamp and the app's icons. */
+async function main(namedIds: string[]): Promise<void> {
+  const allIds = TROPHIES.map((trophy) => trophy.id);
+  const drawsAll = namedIds.length === 0;
   await mkdir(STAMP_FOLDER, { recursive: true });
-  const files = await Promise.all(TROPHIES.map((trophy) => writeStamp(trophy.id)));
-  await writeContactSheet(files, CONTACT_SHEET);
-  await writeAppIcons('assets/images');
-  console.log(`Drew ${files.length} stamps and the app's icons. See ${CONTACT_SHEET}.`);
+  await Promise.all((drawsAll ? allIds : namedIds).map(writeStamp));
+  if (drawsAll) await writeAppIcons('assets/images');
+  await writeContactSheet(allIds.map(stampFile), CONTACT_SHEET);
+  console.log(`Done. All the stamps are on ${CONTACT_SHEET}.`);
 }
 
-void main();
+void main(process.argv.slice(2));

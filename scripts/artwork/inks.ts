@@ -11,9 +11,14 @@ export const TEAL = '#17718A';
 export const BARK = '#553526';
 export const ROSE = '#D65A7C';
 
+const WHITE = 250;
+
 /** The same ink laid on thinly. It is opaque, so that it hides what lies behind. */
 export function pale(ink: string, strength = 0.25): string {
-  const [from, to] = [colord(PAPER).toRgb(), colord(ink).toRgb()];
-  const mix = (channel: 'r' | 'g' | 'b'): number => from[channel] + (to[channel] - from[channel]) * strength;
-  return colord({ r: mix('r'), g: mix('g'), b: mix('b') }).toHex();
+  const { r, g, b } = colord(ink).toRgb();
+  const thin = (channel: number): number => WHITE + (channel - WHITE) * strength;
+  // A plain mix with white turns the dark inks grey.
+  return colord({ r: thin(r), g: thin(g), b: thin(b) })
+    .saturate(0.1)
+    .toHex();
 }

@@ -22,7 +22,9 @@ const RINGS = {
 export type Stamp = { ring: keyof typeof RINGS; ringInk: string; scene: Art };
 
 export function framed({ ring, ringInk, scene }: Stamp): Art {
-  return [inside(circle(0, 0, SCENE_RADIUS), scene), RINGS[ring](ringInk)];
+  const edge = circle(0, 0, SCENE_RADIUS);
+  // Covered shapes show through as a hairline along a clipped edge, so paper goes over it.
+  return [inside(edge, scene), line(PAPER, 0.8, edge), RINGS[ring](ringInk)];
 }
 
 /** The art as if pressed on a disc of paper: edges wobble, the ink thins in patches and misses in specks. */

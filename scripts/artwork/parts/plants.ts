@@ -37,8 +37,8 @@ export function leaf(ink: string): Art {
 
 export function cherryBlossom(ink: string): Art {
   return [
-    around(5, fill(ink, 'M0 0 C-8 -5 -6 -12 -2.5 -14 L0 -11 L2.5 -14 C6 -12 8 -5 0 0Z')),
-    fill(PAPER, star(0, 0, 5, 5, 0.3)),
+    around(5, fill(ink, 'M0 1 C-5.4 -6 -6 -11 -1.8 -14.5 L0 -12 L1.8 -14.5 C6 -11 5.4 -6 0 1Z')),
+    fill(PAPER, star(0, 0, 6, 5, 0.22)),
   ];
 }
 

@@ -34,7 +34,7 @@ export function sailboat(ink: string): Art {
 
 export function ship(hull: string, trim: string): Art {
   return [
-    line(trim, 2.4, 'M18 -28 V-42', 'M13 -37 H23'),
+    edged(trim, trim, 'M18 -28 V-42 L10 -39 L18 -36'),
     edged(hull, trim, 'M-18 -26 L-21 -42 H-7 L-2 -26Z'),
     edged(PAPER, trim, 'M-28 -14 V-27 H24 L30 -14Z', 'M-44 2 V-14 H34 L42 2Z'),
     repeated(6, 8, 0, fill(trim, rect(-22, -23.5, 5, 5.5))),

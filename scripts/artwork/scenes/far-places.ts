@@ -3,7 +3,7 @@ import { house } from '../parts/buildings';
 import { ground, hills, peak } from '../parts/land';
 import { fir, grass, plumBlossom } from '../parts/plants';
 import { gull, mist, rays, sky, snowfall, stars } from '../parts/sky';
-import { drop, water, waves } from '../parts/water';
+import { water, waves } from '../parts/water';
 import { around, carved, circle, edged, fill, joined, line, mirrored, oval, put, rect, repeated, star } from '../pen';
 import type { Stamp } from '../stamp';
 
@@ -52,16 +52,19 @@ export const FAR_PLACES: Record<string, Stamp> = {
   },
   'east-end': {
     ring: 'sparks',
-    ringInk: RED,
+    ringInk: INDIGO,
     scene: [
-      put(rays(pale(RED, 0.3)), [32, 22]),
-      carved(RED, circle(32, 20, 27)),
+      sky(pale(OCHRE, 0.3)),
+      fill(pale(OCHRE, 0.55), circle(32, 20, 48)),
+      carved(OCHRE, circle(32, 20, 27)),
+      fill(PAPER, 'M-26 -37 L80 -62 V-26Z'),
+      put(gull(INDIGO), [22, -18, 0.8], [52, -24, 0.6]),
       waves(INDIGO, 22),
       carved(INDIGO, 'M-90 36 H-2 L6 50 L2 60 L16 90 H-90Z'),
       put(
         [
           edged(PAPER, INDIGO, rect(-34, 18, 26, 18), 'M-11 -26 H11 L16 36 H-16Z', rect(-9, -44, 18, 16)),
-          fill(RED, circle(0, -37, 5)),
+          fill(OCHRE, circle(0, -37, 5)),
           fill(
             INDIGO,
             'M-13 -44 Q0 -64 13 -44Z',
@@ -206,7 +209,7 @@ export const FAR_PLACES: Record<string, Stamp> = {
       ),
       fill(PAPER, circle(0, -14, 23)),
       put(around(12, line(INDIGO, 2, 'M0 17 V20')), [0, -14]),
-      line(RED, 3.4, 'M6 -23 L0 -14 L-8 0'),
+      line(RED, 3.4, 'M-8 -20 L0 -14 L12 -24'),
       mirrored(repeated(4, 0, 13, fill(PAPER, rect(7, 22, 7, 7)))),
       line(RED, 4, 'M0 18 V82'),
       put(
@@ -224,7 +227,7 @@ export const FAR_PLACES: Record<string, Stamp> = {
     ring: 'rope',
     ringInk: TEAL,
     scene: [
-      mirrored(fill(pale(TEAL, 0.35), 'M90 -70 L52 -48 L44 -18 L26 20 H90Z'), put(fir(TEAL), [60, -4, 1])),
+      mirrored(fill(pale(TEAL, 0.35), 'M90 -70 L52 -48 L44 -18 L26 20 H90Z'), put(fir(TEAL), [62, 16, 1.4])),
       waves(TEAL, 12),
       put(
         repeated(4, -5, 8, carved(BARK, rect(-44, 0, 104, 7, 3.5)), fill(PAPER, circle(56, 3.5, 1.8))),
@@ -241,7 +244,6 @@ export const FAR_PLACES: Record<string, Stamp> = {
       line(BARK, 3, 'M48 -39 L-62 38'),
       fill(BARK, circle(23, -21, 4), circle(0, -6, 4)),
       edged(pale(BARK, 0.3), BARK, 'M-18 -40 L3 -57 L24 -40Z'),
-      put(drop(TEAL), [58, 12, 0.6, 210], [46, 6, 0.5, 190]),
     ],
   },
   'sand-dunes': {
@@ -250,7 +252,7 @@ export const FAR_PLACES: Record<string, Stamp> = {
     scene: [
       sky(INDIGO),
       stars(PAPER),
-      fill(PAPER, circle(4, -14, 46)),
+      fill(PAPER, circle(2, -4, 56)),
       fill(pale(OCHRE, 0.55), 'M-90 20 Q-56 -2 -20 18 Q40 30 90 4 V90 H-90Z'),
       carved(OCHRE, 'M-90 50 Q-10 20 90 44 V90 H-90Z'),
       repeated(3, 6, 10, line(PAPER, 1.7, 'M-60 54 q12 -8 24 -4 t24 -2 t24 0 t24 2 t24 2')),

@@ -2,7 +2,7 @@ import { BARK, INDIGO, OCHRE, pale, PAPER, PINE, RED, TEAL } from '../inks';
 import { fuji, ground, hills } from '../parts/land';
 import { cherryBlossom, fir, plumBlossom } from '../parts/plants';
 import { cloud, rays, sky } from '../parts/sky';
-import { sailboat, water } from '../parts/water';
+import { sailboat, water, waves } from '../parts/water';
 import {
   around,
   carved,
@@ -78,7 +78,7 @@ export const JOURNEYS: Record<string, Stamp> = {
     ring: 'double',
     ringInk: RED,
     scene: [
-      fill(pale(BARK, 0.2), rect(-90, -90, 90, 180)),
+      fill(pale(RED, 0.25), rect(0, -90, 90, 180)),
       fill(BARK, oval(0, 62, 52, 9)),
       carved(RED, 'M0 -64 C30 -64 43 -42 45 -18 C66 18 56 62 0 62 C-56 62 -66 18 -45 -18 C-43 -42 -30 -64 0 -64Z'),
       fill(PAPER, 'M0 -42 C16 -54 35 -42 35 -18 C35 6 18 13 0 13 C-18 13 -35 6 -35 -18 C-35 -42 -16 -54 0 -42Z'),
@@ -101,14 +101,14 @@ export const JOURNEYS: Record<string, Stamp> = {
     ring: 'sparks',
     ringInk: RED,
     scene: [
-      put(rays(pale(OCHRE, 0.25)), [0, 40]),
+      waves(pale(OCHRE, 0.25), -100),
       mirrored(line(RED, 3, 'M-9 46 L68 -6', 'M-6 49 L18 14', 'M-2 50 L6 10')),
       patterned(
         RED,
         FAN,
         sky(OCHRE),
         put(around(28, fill(pale(OCHRE, 0.55), 'M0 0 V-100 H11Z')), [0, 40]),
-        carved(RED, circle(0, -18, 19)),
+        put(fuji(RED), [0, -34, 0.62]),
       ),
       carved(RED, circle(0, 40, 3.5)),
       mirrored(line(RED, 2, 'M0 44 C26 44 22 62 10 56 Q2 52 0 44', 'M0 44 L7 64'), fill(RED, 'M7 62 L14 74 L5 76Z')),
@@ -143,7 +143,8 @@ export const JOURNEYS: Record<string, Stamp> = {
     ring: 'beads',
     ringInk: RED,
     scene: [
-      put(rays(pale(RED, 0.2)), [0, 40]),
+      sky(pale(RED, 0.14)),
+      hills(pale(BARK, 0.3), 30),
       put(banner(RED, fill(PAPER, star(0, 0, 8, 4, 0.7))), [-56, 48, 0.95, -12]),
       put(banner(RED, fill(PAPER, star(0, 1, 8, 3, 0.5))), [37, 44, 0.95, 12]),
       put(banner(BARK, line(PAPER, 2.6, circle(0, 0, 6))), [-35, 30, 1, -6]),
@@ -151,7 +152,12 @@ export const JOURNEYS: Record<string, Stamp> = {
       put(banner(RED, fill(PAPER, circle(0, 0, 7))), [-11, 16, 1.05]),
       ground(BARK, 58),
       patterned(BARK, 'M-80 32 Q-40 40 0 32 Q40 40 80 32 V60 H-80Z', line(BARK, 5, 'M-80 48 H80')),
-      put([carved(RED, circle(0, 0, 9)), fill(PAPER, star(0, 0, 6.5, 5, 0.5))], [-32, 48], [0, 47], [32, 48]),
+      put(
+        [carved(RED, circle(0, 0, 9)), around(4, fill(PAPER, star(0, 3.8, 3, 4, 0.7)))],
+        [-32, 48],
+        [0, 47],
+        [32, 48],
+      ),
     ],
   },
   'day-of-10': {

@@ -1,4 +1,4 @@
-import { BARK, INDIGO, OCHRE, pale, PAPER, PINE, PLUM, RED } from '../inks';
+import { BARK, INDIGO, OCHRE, pale, PAPER, PINE, PLUM, RED, TEAL } from '../inks';
 import { eaves } from '../parts/buildings';
 import { fuji, ground } from '../parts/land';
 import { fir, pine, pineBough, plumBlossom } from '../parts/plants';
@@ -31,6 +31,18 @@ const inn = [
   fill(INDIGO, eaves(-23, 46, 12, 34)),
 ];
 
+const snowMonkey = [
+  mirrored(edged(pale(RED, 0.6), TEAL, circle(38, -6, 7))),
+  joined(PAPER, TEAL, oval(0, 52, 42, 34), star(0, -2, 37, 26, 0.93)),
+  fill(pale(RED, 0.72), 'M0 -16 C12 -28 30 -16 20 0 C26 30 -26 30 -20 0 C-30 -16 -12 -28 0 -16Z'),
+  fill(pale(RED, 0.35), oval(0, 11, 16, 12)),
+  mirrored(
+    line(PAPER, 2.6, 'M6 -9 Q11 -4 16 -9'),
+    line(RED, 2, 'M1.6 6 L3.4 4', 'M0 15 Q6 15 10 11'),
+    line(TEAL, 1.6, 'M8 31 l2 6', 'M18 28 l4 6'),
+  ),
+];
+
 const rock = carved(INDIGO, 'M-14 6 Q-16 -6 -4 -9 Q12 -11 15 2 Q14 10 0 10Z');
 
 export const NIGHTS: Record<string, Stamp> = {
@@ -41,28 +53,21 @@ export const NIGHTS: Record<string, Stamp> = {
       sky(pale(INDIGO, 0.25)),
       patterned(
         INDIGO,
-        circle(8, -32, 38),
-        fill(INDIGO, rect(-4, -80, 70, 90)),
-        put(crescent(OCHRE), [20, -42, 1]),
-        fill(PAPER, star(32, -20, 4)),
-        line(INDIGO, 1.6, 'M-17 -80 V10', 'M-40 -52 H0', 'M-40 -36 H0', 'M-40 -20 H0'),
+        rect(-56, -74, 112, 54),
+        mirrored(line(INDIGO, 1.5, 'M40 -80 V-20', 'M24 -56 H60', 'M24 -38 H60')),
+        fill(INDIGO, rect(-24, -80, 48, 60)),
+        put(crescent(OCHRE), [0, -50]),
+        fill(PAPER, star(14, -62, 4), star(-14, -30, 4)),
       ),
-      fill(pale(OCHRE, 0.35), rect(-90, 14, 180, 80)),
-      edged(PAPER, INDIGO, rect(-54, 38, 116, 14, 7)),
-      edged(OCHRE, INDIGO, rect(-50, 28, 28, 11, 5)),
-      patterned(INDIGO, circle(-32, 19, 13), fill(INDIGO, 'M-50 0 H-28 Q-40 12 -38 34 H-50Z')),
-      line(INDIGO, 1.6, 'M-33 16 q3 3 6 0'),
-      carved(INDIGO, 'M-20 42 V16 C0 0 50 6 60 42Z'),
-      edged(PAPER, INDIGO, rect(-23, 12, 10, 31, 5)),
-      put(plumBlossom(PAPER), [2, 22, 0.6], [22, 31, 0.6], [42, 32, 0.5], [24, 17, 0.4]),
-      put(
-        [
-          line(INDIGO, 2.6, 'M-9 0 V12', 'M9 0 V12'),
-          edged(pale(OCHRE, 0.7), INDIGO, 'M-8 -24 H8 L10 2 H-10Z'),
-          line(INDIGO, 1.2, 'M0 -24 V2', 'M-9 -11 H9'),
-        ],
-        [-60, 4],
-      ),
+      fill(pale(OCHRE, 0.4), rect(-90, -18, 180, 110)),
+      edged(PAPER, INDIGO, 'M-38 -12 H38 L58 80 H-58Z'),
+      edged(OCHRE, INDIGO, rect(-30, -8, 60, 24, 9)),
+      patterned(INDIGO, circle(0, 8, 20), fill(INDIGO, 'M-22 -14 H22 V8 Q12 4 8 -3 Q-4 5 -22 6Z')),
+      mirrored(line(INDIGO, 2, 'M4 11 Q8 15 12 11')),
+      line(INDIGO, 1.6, 'M-3 19 Q0 21 3 19'),
+      edged(INDIGO, INDIGO, 'M-48 32 Q0 22 48 32 L62 82 H-62Z'),
+      edged(PAPER, INDIGO, 'M-47 28 Q0 20 47 28 L50 39 Q0 31 -50 39Z', circle(-20, 26, 5), circle(20, 26, 5)),
+      put(plumBlossom(OCHRE), [-30, 52, 0.75], [0, 49, 0.75], [30, 52, 0.75], [-14, 68, 0.7], [14, 68, 0.7]),
     ],
   },
   'nights-15': {
@@ -183,20 +188,17 @@ export const NIGHTS: Record<string, Stamp> = {
   },
   'snow-monkeys': {
     ring: 'beads',
-    ringInk: BARK,
+    ringInk: TEAL,
     scene: [
-      sky(pale(BARK, 0.3)),
+      sky(pale(TEAL, 0.6)),
       snowfall(PAPER),
-      put(steam(PAPER), [-58, 24, 1], [58, 24, 1]),
-      carved(BARK, oval(0, 48, 46, 34), star(0, -12, 43, 22, 0.9)),
-      mirrored(carved(pale(RED, 0.7), oval(41, -12, 5, 8))),
-      carved(pale(RED, 0.75), 'M0 -28 C14 -40 32 -26 22 -8 C28 26 -28 26 -22 -8 C-32 -26 -14 -40 0 -28Z'),
-      mirrored(line(BARK, 2.6, 'M6 -17 Q12 -12 18 -17'), fill(BARK, circle(2.6, -3, 1.5))),
-      line(BARK, 2.2, 'M-9 6 Q0 11 9 6'),
-      edged(PAPER, BARK, rect(-19, -60, 38, 14, 6)),
-      line(RED, 2, 'M-10 -58 V-48', 'M-5 -58 V-48'),
-      carved(pale(BARK, 0.14), 'M-90 42 Q0 58 90 42 V90 H-90Z'),
-      line(BARK, 2, 'M-48 55 Q0 66 48 55', 'M-26 69 Q0 73 26 69'),
+      put(snowMonkey, [-16, -6, 1.05]),
+      put(snowMonkey, [44, 22, 0.58, 10]),
+      edged(PAPER, TEAL, rect(-34, -55, 36, 13, 6)),
+      line(RED, 2, 'M-26 -53 V-44', 'M-21 -53 V-44'),
+      carved(TEAL, 'M-90 42 Q0 54 90 42 V90 H-90Z'),
+      line(PAPER, 2, 'M-50 55 Q-16 64 16 57', 'M28 57 Q40 58 50 54', 'M-22 69 Q0 73 22 69'),
+      put(steam(PAPER), [48, -16, 1]),
     ],
   },
   'temple-night': {

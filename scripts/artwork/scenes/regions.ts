@@ -220,7 +220,7 @@ export const REGIONS: Record<string, Stamp> = {
       ),
       put(steam(pale(INDIGO, 0.5)), [-44, -18, 0.9]),
       put(line(PAPER, 2, 'M-8 0 q4 -6 8 0 t8 0'), [-32, 36], [-8, 44]),
-      put(mandarin, [44, 42, 1.1], [42, -20, 0.9]),
+      put(mandarin, [50, 38, 1], [28, 56, 0.95]),
     ],
   },
   kyushu: {

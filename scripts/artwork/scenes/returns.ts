@@ -1,7 +1,7 @@
 import { BARK, INDIGO, OCHRE, pale, PAPER, PINE, RED, ROSE } from '../inks';
 import { paperLantern, torii } from '../parts/buildings';
 import { ground } from '../parts/land';
-import { cherryBlossom, grass, leaf, mapleLeaf, pineBough, plumBlossom, reeds } from '../parts/plants';
+import { cherryBlossom, fir, grass, leaf, mapleLeaf, pineBough, plumBlossom, reeds } from '../parts/plants';
 import { cloud, rays, sky, steam } from '../parts/sky';
 import { water } from '../parts/water';
 import {
@@ -48,6 +48,7 @@ export const RETURNS: Record<string, Stamp> = {
     scene: [
       sky(pale(INDIGO, 0.14)),
       put(cloud(PAPER), [-50, -18], [30, -54]),
+      fill(INDIGO, 'M14 62 L80 54 V64 L14 70Z'),
       put(swallow, [-8, -8, 0.98, 8]),
       put(
         [
@@ -75,11 +76,11 @@ export const RETURNS: Record<string, Stamp> = {
       line(INDIGO, 2.6, 'M-58 42 H22'),
       fill(pale(INDIGO, 0.6), rect(-90, 60, 180, 30), rect(-90, -90, 180, 44)),
       repeated(11, 14, 0, line(PAPER, 1.6, 'M-70 -80 V-50'), carved(INDIGO, circle(-70, -47, 5))),
-      repeated(3, 29, 0, carved(INDIGO, rect(-61, -34, 27, 56))),
+      carved(INDIGO, 'M-61 -34 H24 L27 28 H0 L-4 14 L-5 29 H-30 L-33 14 L-35 28 H-63Z'),
       fill(INDIGO, rect(-66, -37, 95, 12, 2)),
       put(
         [fill(PAPER, 'M-20 0 H20 Q18 14 8 16 V19 H-8 V16 Q-18 14 -20 0Z'), put(steam(PAPER), [0, -4, 0.75])],
-        [-18.5, -4],
+        [-18.5, -8],
       ),
       line(INDIGO, 2.4, 'M51 -42 V-20'),
       put(paperLantern(RED, INDIGO), [51, 4, 1.15]),
@@ -89,17 +90,17 @@ export const RETURNS: Record<string, Stamp> = {
     ring: 'rope',
     ringInk: RED,
     scene: [
-      sky(pale(BARK, 0.18)),
+      sky(pale(RED, 0.12)),
+      mirrored(put(fir(pale(BARK, 0.5)), [62, 28, 1.1])),
       fill(pale(BARK, 0.5), rect(-90, 26, 180, 70)),
       fill(PAPER, 'M-5 24 H5 L40 82 H-40Z'),
       line(BARK, 1.6, 'M-9 34 H9', 'M-15 43 H15', 'M-22 54 H22', 'M-30 68 H30'),
       put(
         [torii(RED, BARK), mirrored(fill(BARK, rect(20, -7, 11, 8)))],
-        [0, 28, 0.32],
-        [0, 34, 0.52],
-        [0, 42, 0.8],
-        [0, 52, 1.18],
-        [0, 64, 1.7],
+        [0, 34, 0.24],
+        [0, 40, 0.46],
+        [0, 48, 0.85],
+        [0, 60, 1.52],
       ),
     ],
   },
@@ -224,7 +225,7 @@ export const RETURNS: Record<string, Stamp> = {
       fill(pale(BARK, 0.16), circle(0, -8, 62)),
       fill(PINE, oval(0, 40, 36, 8)),
       fill(BARK, 'M-20 40 C-2 28 -30 14 -14 -6 C-4 -18 8 -20 -2 -42 H6 C22 -16 4 -8 2 2 C0 14 18 24 14 40Z'),
-      line(BARK, 4.4, 'M0 4 Q20 -2 42 6', 'M-10 -6 Q-26 -14 -42 -8', 'M8 -24 L30 -26', 'M2 -32 L-22 -34'),
+      line(BARK, 4.4, 'M0 8 Q30 24 44 8', 'M-12 2 Q-36 10 -44 -4', 'M6 -18 Q26 -10 32 -24', 'M2 -24 Q-20 -18 -26 -32'),
       line(PAPER, 1.3, 'M-2 34 C2 22 -14 12 -6 -2'),
       put(pineBough(PINE), [-26, -36, 0.9], [32, -28, 1], [2, -52, 1.15], [-44, -8, 1.1], [44, 4, 1.1]),
       carved(BARK, rect(-48, 41, 96, 6, 2), 'M-43 47 H43 L37 62 H30 V67 H20 V62 H-20 V67 H-30 V62 H-37Z'),

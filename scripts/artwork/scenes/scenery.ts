@@ -1,9 +1,9 @@
 import { INDIGO, OCHRE, pale, PAPER, PINE, PLUM, RED, TEAL } from '../inks';
 import { eaves, house, torii } from '../parts/buildings';
 import { fuji, ground, hills, peak } from '../parts/land';
-import { fir, pine, pineBough, reeds } from '../parts/plants';
+import { fir, pineBough, reeds } from '../parts/plants';
 import { cloud, gull, mist, sky } from '../parts/sky';
-import { ripples, water, waves } from '../parts/water';
+import { water, waves } from '../parts/water';
 import { around, carved, circle, edged, fill, line, mirrored, oval, patterned, put, rect, repeated } from '../pen';
 import type { Stamp } from '../stamp';
 
@@ -37,25 +37,25 @@ export const SCENERY: Record<string, Stamp> = {
     ring: 'double',
     ringInk: PINE,
     scene: [
-      fill(RED, circle(-22, -48, 16)),
-      hills(pale(PINE, 0.5), -26),
-      fill(pale(PINE, 0.18), rect(-90, -26, 180, 120)),
-      ripples(pale(PINE, 0.6), 32),
-      edged(PAPER, PINE, 'M26 -26 Q10 -6 -84 2 V12 Q20 2 36 -26Z'),
+      sky(pale(RED, 0.16)),
+      put(torii(RED), [32, -14, 0.62]),
+      fill(pale(PINE, 0.5), 'M-90 -14 Q-50 -70 -8 -14Z'),
+      waves(pale(PINE, 0.35), -18),
+      edged(PAPER, PINE, 'M-44 -14 Q30 0 84 34 L72 50 Q20 6 -54 -12Z'),
       put(
         pineBough(PINE),
-        [28, -27, 0.36],
-        [17, -19, 0.42],
-        [2, -13, 0.48],
-        [-17, -9, 0.52],
-        [-39, -6, 0.56],
-        [-63, -4, 0.6],
+        [-38, -16, 0.4],
+        [-22, -12, 0.48],
+        [-3, -6, 0.56],
+        [18, 3, 0.64],
+        [40, 14, 0.74],
+        [62, 28, 0.84],
       ),
-      put(torii(RED), [48, 26, 0.52]),
-      line(RED, 1.8, 'M30 30 h10', 'M56 30 h10'),
-      edged(PAPER, PINE, 'M-48 64 Q-38 54 -42 44 Q-16 34 12 44 Q8 54 18 66 H-4 Q-6 52 -14 52 Q-22 52 -24 66Z'),
-      line(PINE, 1.4, 'M-38 50 H-26', 'M-38 57 H-29', 'M0 51 H8', 'M2 58 H10'),
-      put(pine(PINE), [-15, 40, 0.9]),
+      carved(PINE, 'M-56 68 Q-44 56 -48 44 Q-20 34 12 44 Q8 58 22 78 H-8 Q-8 54 -18 54 Q-28 54 -28 78Z'),
+      line(PAPER, 1.4, 'M-42 49 H-28', 'M-42 56 H-33', 'M-6 50 H6', 'M-2 58 H8'),
+      line(PAPER, 9, 'M-30 38 C-38 24 -22 20 -30 10'),
+      line(PINE, 5, 'M-30 42 C-38 24 -22 20 -30 10', 'M-50 26 L-32 31 L-10 28'),
+      put(pineBough(PINE), [-54, 22, 0.75], [-8, 24, 0.75], [-32, 9, 0.9]),
     ],
   },
   'three-gardens': {

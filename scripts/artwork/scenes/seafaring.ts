@@ -2,8 +2,22 @@ import { INDIGO, OCHRE, pale, PAPER, PINE, RED, TEAL } from '../inks';
 import { ground } from '../parts/land';
 import { palm } from '../parts/plants';
 import { cloud, gull, rays, sky, snowfall } from '../parts/sky';
-import { drop, ship, swell, water, waves } from '../parts/water';
-import { carved, circle, edged, fill, line, mirrored, oval, patterned, put, rect, repeated, star } from '../pen';
+import { drop, ship, swell, waves } from '../parts/water';
+import {
+  carved,
+  circle,
+  edged,
+  fill,
+  joined,
+  line,
+  mirrored,
+  oval,
+  patterned,
+  put,
+  rect,
+  repeated,
+  star,
+} from '../pen';
 import type { Stamp } from '../stamp';
 
 const dolphin = [
@@ -13,6 +27,11 @@ const dolphin = [
   ),
   fill(PAPER, circle(33, -6, 2.2)),
   line(PAPER, 1.6, 'M-36 8 Q-16 -10 8 -6', 'M37 2 L49 6'),
+];
+
+const iceFloe = [
+  fill(pale(INDIGO, 0.45), 'M-22 0 V4 L-8 11 L16 9 L23 1 V-3Z'),
+  fill(PAPER, 'M-22 0 L-12 -8 L10 -9 L23 -3 L16 5 L-8 7Z'),
 ];
 
 const SAIL = 'M-36 -56 H38 Q50 -22 38 14 Q0 4 -34 14 Q-24 -22 -36 -56Z';
@@ -67,7 +86,7 @@ export const SEAFARING: Record<string, Stamp> = {
     ringInk: TEAL,
     scene: [
       fill(pale(RED, 0.5), circle(0, -4, 22)),
-      water(pale(TEAL, 0.45), 0),
+      fill(pale(TEAL, 0.22), rect(-90, 0, 180, 60)),
       ground(PAPER, 46),
       mirrored(put(palm(TEAL), [-56, 58, 1.65, 2])),
       line(RED, 2, 'M-56 6 L-42 16', 'M56 6 L42 16'),
@@ -91,7 +110,7 @@ export const SEAFARING: Record<string, Stamp> = {
       sky(pale(TEAL, 0.16)),
       line(TEAL, 3.4, 'M-26 -22 V-44', 'M-26 -36 C-28 -58 -46 -56 -47 -44', 'M-26 -36 C-24 -62 -4 -60 -4 -46'),
       put(drop(TEAL), [-50, -34, 0.6], [-1, -36, 0.6], [-25, -60, 0.6]),
-      put(ship(TEAL, TEAL), [26, -52, 0.3]),
+      put(gull(TEAL), [24, -56, 0.9]),
       waves(TEAL, 34),
       carved(
         INDIGO,
@@ -112,23 +131,33 @@ export const SEAFARING: Record<string, Stamp> = {
     scene: [
       sky(pale(INDIGO, 0.3)),
       snowfall(PAPER),
-      fill(INDIGO, rect(-90, -4, 180, 100)),
-      fill(PAPER, 'M-82 0 H-56 L-52 7 L-80 10Z', 'M54 0 H82 V10 L58 8Z'),
-      put(ship(RED, INDIGO), [-2, -6, 0.98]),
+      fill(INDIGO, rect(-90, -18, 180, 110)),
+      put(ship(RED, INDIGO), [26, -28, 0.58]),
       put(
-        [
-          fill(pale(INDIGO, 0.45), 'M-22 0 V6 L-8 13 L16 11 L23 3 V-3Z'),
-          fill(PAPER, 'M-22 0 L-12 -8 L10 -9 L23 -3 L16 5 L-8 7Z'),
-        ],
-        [-54, 23],
-        [-6, 22, -1.05],
-        [46, 21, 1.1],
-        [-32, 45, -1.1],
-        [22, 46, 1.25],
-        [68, 42, 0.6],
-        [-8, 69],
-        [34, 69, -0.6],
+        iceFloe,
+        [-60, -8, 0.7],
+        [8, -9, -0.6],
+        [54, -6, 0.9],
+        [-68, 20, 0.7],
+        [66, 20, -0.6],
+        [-34, 68, 0.8],
+        [26, 72, -0.8],
+        [0, 38, 2.2],
       ),
+      joined(
+        pale(INDIGO, 0.25),
+        INDIGO,
+        'M-38 14 C-52 -24 0 -28 -2 2 Q18 6 30 18 L34 4 L40 12 L49 10 Q44 38 10 40 H-18 Q-38 36 -38 14Z',
+      ),
+      edged(pale(INDIGO, 0.25), INDIGO, 'M-16 30 Q-14 44 2 44 Q0 34 -4 29'),
+      put(
+        mirrored(
+          fill(INDIGO, circle(8, -3, 3), oval(0, 3, 3, 2.2)),
+          line(INDIGO, 1.4, 'M0 4 Q2 10 6 7', 'M9 5 L15 4', 'M9 8 L14 10'),
+        ),
+        [-21, 0],
+      ),
+      fill(INDIGO, circle(6, 16, 1.6), circle(14, 22, 2), circle(22, 26, 1.4), circle(6, 25, 1.3)),
     ],
   },
   whirlpools: {

@@ -1,7 +1,7 @@
 import { BARK, INDIGO, OCHRE, pale, PAPER, PINE, PLUM, RED, ROSE, TEAL } from '../inks';
 import { house } from '../parts/buildings';
 import { ground, hills } from '../parts/land';
-import { cherryBlossom, fir, grass, plumBlossom } from '../parts/plants';
+import { cherryBlossom, fir, grass, leaf, plumBlossom } from '../parts/plants';
 import { cloud, gull, mist, sky, steam } from '../parts/sky';
 import { drop, water, waves } from '../parts/water';
 import {
@@ -43,19 +43,21 @@ function dyeVat(dye: string): Art {
 }
 
 function clothBolt(ink: string, motif: Art): Art {
-  const cloth = 'M-12 -54 H12 C6 -20 20 14 12 52 L-12 56 C-4 14 -18 -20 -12 -54Z';
-  return [carved(ink, cloth), inside(cloth, put(motif, [-1, -40], [-1, -20], [1, 0], [3, 20], [2, 40]))];
+  const cloth = 'M-11 -54 H11 C2 -20 12 10 24 36 L4 46 C-10 14 -20 -20 -11 -54Z';
+  return [
+    carved(ink, cloth),
+    inside(cloth, put(motif, [-2, -42], [-3, -23], [-1, -4, 1, -10], [4, 14, 1, -16], [10, 31, 1, -22])),
+  ];
 }
 
-const hydrangea = put(
-  around(4, carved(pale(PLUM, 0.6), 'M0 0 L-5 -5 L0 -10 L5 -5Z')),
-  [-11, -8],
-  [9, -11, 1, 20],
-  [-13, 10, 1, 30],
-  [15, 7],
-  [1, 16, 1, 10],
-  [0, 0, 1, 45],
-);
+const floret = around(4, fill(PLUM, oval(0, 3.8, 2.5, 3)));
+
+const hydrangea = [
+  put(leaf(PINE), [10, 10, 0.95, 40], [-12, 0, -0.85, 10]),
+  carved(pale(PLUM, 0.25), circle(0, 0, 21)),
+  floret,
+  around(6, put(floret, [0, 14, 1, 45])),
+];
 
 export const SLOW_DAYS: Record<string, Stamp> = {
   'settling-in': {
@@ -151,7 +153,7 @@ export const SLOW_DAYS: Record<string, Stamp> = {
       edged(PAPER, PINE, oval(-26, -20, 29, 9)),
       fill(pale(PINE, 0.55), oval(-26, -19, 23, 5.5)),
       put(cherryBlossom(PAPER), [-26, 11, 0.95]),
-      edged(PAPER, PINE, oval(20, 50, 42, 13)),
+      edged(pale(PINE, 0.2), PINE, oval(18, 46, 42, 14)),
       put(
         [
           line(PINE, 3, 'M0 52 V-42'),
@@ -160,16 +162,16 @@ export const SLOW_DAYS: Record<string, Stamp> = {
           edged(ROSE, PINE, circle(0, -24, 13)),
           line(PAPER, 2, 'M-7 -26 Q-6 -31 -1 -32'),
         ],
-        [36, 8, 1.05, 24],
+        [28, 34, 1, 68],
       ),
-      put(cherryBlossom(ROSE), [22, -50, 0.9, 14]),
+      put(cherryBlossom(ROSE), [22, -50, 0.9, 14], [44, -18, 1.25]),
     ],
   },
   lingering: {
     ring: 'beads',
     ringInk: PLUM,
     scene: [
-      put(drop(pale(PINE, 0.45)), [-56, -30], [-30, -56], [4, -64, 0.8], [-68, 2, 0.7]),
+      put(drop(pale(PINE, 0.45)), [-56, -30], [-30, -56], [-8, -64, 0.8], [-68, 2, 0.7]),
       put(hydrangea, [38, -46, 0.95]),
       carved(PINE, 'M-84 44 Q-10 14 76 42 Q20 96 -84 44Z'),
       line(PAPER, 1.6, 'M-60 48 Q0 58 60 45', 'M-30 53 L-14 66', 'M0 53 L16 64', 'M26 51 L38 57'),
@@ -224,16 +226,17 @@ export const SLOW_DAYS: Record<string, Stamp> = {
     ringInk: INDIGO,
     scene: [
       ground(pale(BARK, 0.3), 44),
-      line(BARK, 4.4, 'M-80 -50 H80'),
+      line(BARK, 4.4, 'M-80 -44 H80'),
+      put(cloud(pale(INDIGO)), [0, -66, 0.7]),
       [
-        { x: -44, depth: 0.3 },
-        { x: 44, depth: 0.62 },
-        { x: 0, depth: 1 },
-      ].map(({ x, depth }) =>
+        { x: -44, rim: 18, depth: 0.3 },
+        { x: 44, rim: 18, depth: 0.62 },
+        { x: 0, rim: 28, depth: 1 },
+      ].map(({ x, rim, depth }) =>
         put(
           [
-            put(dyeVat(pale(INDIGO, depth)), [0, x ? 18 : 28]),
-            carved(pale(INDIGO, depth), `M-15 -54 H15 Q17 -10 9 ${x ? 16 : 26} H-9 Q-17 -10 -15 -54Z`),
+            put(dyeVat(pale(INDIGO, depth)), [0, rim]),
+            carved(pale(INDIGO, depth), `M-15 -48 H15 Q17 -10 9 ${rim - 2} H-9 Q-17 -10 -15 -48Z`),
             put(around(8, fill(PAPER, oval(0, -6, 1.6, 3.2))), [0, -32], [0, -8, 0.8]),
           ],
           [x, 0],
@@ -247,7 +250,7 @@ export const SLOW_DAYS: Record<string, Stamp> = {
     scene: [
       sky(pale(OCHRE, 0.25)),
       fill(OCHRE, circle(0, -58, 17)),
-      waves(INDIGO, 52),
+      waves(INDIGO, 56),
       line(INDIGO, 4, 'M-80 -48 H80'),
       put(clothBolt(pale(INDIGO, 0.45), fill(PAPER, circle(-5, -4, 2.6), circle(5, 5, 2.6))), [-56, 2]),
       put(clothBolt(pale(INDIGO, 0.45), line(PAPER, 2, 'M-14 -3 H14', 'M-14 3 H14')), [56, 2]),
@@ -271,7 +274,16 @@ export const SLOW_DAYS: Record<string, Stamp> = {
       carved(RED, rect(-58, -14, 116, 64, 8)),
       fill(PAPER, rect(-52, -8, 54, 52, 4), rect(6, -8, 46, 24, 4), rect(6, 20, 46, 24, 4)),
       fill(RED, circle(-25, 18, 9)),
-      put(around(9, fill(PINE, oval(3, 18, 1.1, 2))), [-25, 18]),
+      put(
+        fill(PINE, oval(0, 0, 1.1, 2)),
+        [-42, 2, 1, 40],
+        [-33, 0, 1, 100],
+        [-12, 3, 1, -30],
+        [-7, 20, 1, 20],
+        [-14, 35, 1, 70],
+        [-36, 36, 1, -50],
+        [-44, 25],
+      ),
       fill(pale(RED, 0.7), 'M10 10 Q14 -6 32 -4 L48 0 V11 Q28 4 10 10Z'),
       repeated(3, 9, 0, line(PAPER, 1.4, 'M22 -3 l-3 9')),
       put([line(PINE, 3.4, circle(0, 0, 8)), fill(RED, circle(0, 0, 3))], [18, 32], [40, 32]),

@@ -39,7 +39,7 @@ const persimmon = [
 function paperCrane(ink: string): Art {
   return [
     edged(pale(ink, 0.6), PAPER, 'M-12 14 L-30 -54 L14 -6Z'),
-    edged(ink, PAPER, 'M8 36 L70 -14 L26 38Z', 'M-22 38 L-52 -24 L-46 -26 L-4 30Z', 'M-46 -27 L-68 -10 L-53 -27Z'),
+    edged(ink, PAPER, 'M2 28 L72 -20 L28 38Z', 'M-24 38 L-54 -24 L-45 -27 L2 26Z', 'M-46 -27 L-68 -10 L-53 -27Z'),
     edged(pale(ink, 0.6), PAPER, 'M-22 38 L-12 10 L4 0 L26 38 L2 32Z'),
     edged(ink, PAPER, 'M-12 22 L2 -14 L50 -56 L28 4 L20 30Z'),
     line(PAPER, 1.4, 'M48 -53 L4 26'),
@@ -192,8 +192,9 @@ export const TOWN_LADDER: Record<string, Stamp> = {
       waves(pale(INDIGO, 0.2), -100),
       carved(RED, circle(-34, -32, 22)),
       put(mist(PAPER), [-44, -20, 0.9]),
-      put(carved(INDIGO, ...ARCHIPELAGO), [4, 2, 1.02]),
-      carved(INDIGO, 'M36 50 L45 39 L48 42 L39 53Z', circle(54, 31, 2.6), circle(26, 59, 2.4), circle(16, 63, 2.8)),
+      put(carved(INDIGO, ...ARCHIPELAGO), [7, -2, 0.98]),
+      edged(PAPER, INDIGO, circle(34, 48, 18)),
+      fill(INDIGO, 'M32 51 L34 44 L40 39 L42 42 L37 47 L35 52Z', circle(28, 54, 1.8), circle(23, 55, 2.2)),
       fill(RED, star(54, 0, 10), star(-2, -58, 7), star(-6, 58, 7)),
     ],
   },
