@@ -3,6 +3,7 @@ const expoConfig = require('eslint-config-expo/flat');
 
 const DEV = { group: ['**/dev/**'], message: 'The app never imports dev/.' };
 const DEVICE = { group: ['**/device/**'], message: 'Only index.ts imports device/.' };
+const LODASH = { regex: '^lodash-es$', message: 'Import lodash-es/NAME: Metro would bundle all of it.' };
 const UI = {
   regex: '^(react|react-native.*|react-i18next|expo.*|tamagui|@tamagui/.*|@rnmapbox/.*)$',
   message: 'This layer runs in the background and in plain Node.',
@@ -13,7 +14,7 @@ function layer(folders, foldersAbove, ...alsoBanned) {
   const above = { regex: `^(@|\\.\\.)/(${foldersAbove.join('|')})/`, message: 'Imports run one way.' };
   return {
     files: folders.map((folder) => `src/${folder}/**`),
-    rules: { 'no-restricted-imports': ['error', { patterns: [DEV, DEVICE, above, ...alsoBanned] }] },
+    rules: { 'no-restricted-imports': ['error', { patterns: [DEV, DEVICE, LODASH, above, ...alsoBanned] }] },
   };
 }
 
@@ -24,7 +25,7 @@ module.exports = defineConfig([
   {
     files: ['index.ts', 'src/**'],
     // A log line could carry a coordinate.
-    rules: { 'no-console': 'error', 'no-restricted-imports': ['error', { patterns: [DEV] }] },
+    rules: { 'no-console': 'error', 'no-restricted-imports': ['error', { patterns: [DEV, LODASH] }] },
   },
   layer(['app', 'components'], ['app']),
   layer(['hooks', 'store', 'theme'], ['app', 'components']),

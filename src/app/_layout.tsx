@@ -1,7 +1,6 @@
 import { useFonts } from 'expo-font';
 import type { ErrorBoundaryProps } from 'expo-router';
-import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { FailureScreen } from '@/components/shell/failure-screen';
@@ -24,10 +23,6 @@ export default function RootLayout(): ReactNode {
   const storageError = useStore(changes, (state) => state.storageError);
   // With a full disk the records can still be read, so the user may go on to look at them.
   const canRead = useStored((stored) => stored.isLoaded);
-
-  useEffect(() => {
-    if (isReady) SplashScreen.hide();
-  }, [isReady]);
 
   const retry = async (): Promise<void> => {
     await retryUnsavedFixes(services);

@@ -16,7 +16,7 @@ export function useTrophyNotices(): void {
   useEffect(
     () =>
       changes.subscribe(({ earned }, before) => {
-        if (earned !== before.earned) showToast({ ...describeAwards(earned, language), trophyId: earned[0].id });
+        if (earned !== before.earned) showToast(describeAwards(earned, language));
       }),
     [language],
   );

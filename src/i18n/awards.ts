@@ -17,7 +17,10 @@ export function describeOption(option: AppearanceChoice, t: TFunction): string {
 }
 
 /** The words of the toast and of the notification, for one trophy or several. */
-export function describeAwards(earned: Trophy[], language: Language): { title: string; body: string } {
+export function describeAwards(
+  earned: Trophy[],
+  language: Language,
+): { title: string; body: string; trophyId: string } {
   const t = translator(language);
   const list = (names: string[]): string => {
     const shown = names.slice(0, MOST_NAMES).join(t('common.listSeparator'));
@@ -29,6 +32,8 @@ export function describeAwards(earned: Trophy[], language: Language): { title: s
   return {
     title: earned.length === 1 ? t('trophies.earnedOne') : t('trophies.earnedSeveral', { number: earned.length }),
     body: lines.join('\n'),
+    // The shelf runs from the common to the rare, so the last is the one to show.
+    trophyId: earned[earned.length - 1].id,
   };
 }
 

@@ -7,16 +7,12 @@ import { createFont, createTamagui } from 'tamagui';
 import { APPEARANCE_OPTIONS, type OptionOf } from '@/lib/appearance/options';
 
 import { paletteOf, type Palette } from './palettes';
+import { TYPE_SCALE } from './type-scale';
 
 /** M PLUS 1p has every kanji in the catalogue, and the macrons of its English names. */
 export const FONT_FILES = { MPLUS1p_400Regular, MPLUS1p_700Bold };
 
 export const INPUT_FONT = { fontFamily: 'MPLUS1p_400Regular', fontSize: 16 };
-
-const TYPE_SCALE = {
-  size: { caption: 12, note: 13, body: 15, true: 15, title: 18, heading: 24, figure: 40 },
-  lineHeight: { caption: 17, note: 19, body: 22, true: 22, title: 26, heading: 33, figure: 52 },
-};
 
 const themes = Object.fromEntries(APPEARANCE_OPTIONS.theme.map((theme) => [theme, paletteOf(theme)]));
 
@@ -24,13 +20,14 @@ export const tamaguiConfig = createTamagui({
   animations,
   shorthands,
   tokens,
-  themes: themes as Record<OptionOf<'theme'>, Palette>,
+  // Tamagui expects a light and a dark theme beside any others.
+  themes: { ...(themes as Record<OptionOf<'theme'>, Palette>), light: paletteOf('washi'), dark: paletteOf('sumi') },
   // Each weight is a family of its own, since Android cannot pick a weight within a font loaded at run time.
   fonts: {
     regular: createFont({ family: 'MPLUS1p_400Regular', ...TYPE_SCALE }),
     bold: createFont({ family: 'MPLUS1p_700Bold', ...TYPE_SCALE }),
   },
-  settings: { defaultFont: 'regular', styleCompat: 'react-native' },
+  settings: { defaultFont: 'regular', defaultPosition: 'relative', styleCompat: 'react-native' },
 });
 
 type Config = typeof tamaguiConfig;

@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/text';
 import { useLook } from '@/hooks/use-look';
 import { useWords } from '@/hooks/use-words';
 import { TIERS } from '@/lib/tiers/tier';
+import { MOST_GROWTH } from '@/theme/type-scale';
 
 const STEPS = ['unvisited', ...TIERS] as const;
 /** Where six names do not fit a line, the legend breaks into two even halves. */
@@ -20,7 +21,7 @@ export function Legend(): ReactNode {
           {half.map((step) => (
             <YStack key={step} grow={1} gap={2}>
               <View height={8} rounded={2} bg={dye[step]} />
-              <Text size="caption" text="center" maxFontSizeMultiplier={1.4}>
+              <Text size="caption" text="center" maxFontSizeMultiplier={MOST_GROWTH.legend}>
                 {t(`tiers.${step}`)}
               </Text>
             </YStack>

@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/text';
 import { useLook } from '@/hooks/use-look';
 import { useWords } from '@/hooks/use-words';
 import { useStored } from '@/store/use-stored';
+import { MOST_GROWTH } from '@/theme/type-scale';
 
 export const TABS = [
   { name: 'index', icon: MapIcon },
@@ -56,7 +57,13 @@ export function TabPill({ state, navigateToTab, insets }: BottomTabBarProps): Re
               bg={isCurrent ? '$well' : 'transparent'}
             >
               <Icon glyph={icon} color={ink} />
-              <Text size="caption" bold={isCurrent} color={`$${ink}`} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+              <Text
+                size="caption"
+                bold={isCurrent}
+                color={`$${ink}`}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MOST_GROWTH.tab}
+              >
                 {t(`tabs.${name}`)}
               </Text>
             </Tappable>

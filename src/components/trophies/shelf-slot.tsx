@@ -11,33 +11,44 @@ import { SlotStamp } from './stamp';
 
 export function ShelfSlot({ slot, dimmed }: { slot: Slot; dimmed: boolean }): ReactNode {
   const { t, format, language } = useWords();
-  const name = slot.state === 'hidden' ? t('trophies.hidden') : slot.trophy.name[language];
-  const describe = (): string => {
-    if (slot.state === 'hidden') return slot.hint[language];
-    if (slot.state === 'open') return format.fraction(slot.progress.have, slot.progress.need);
-    return t('trophies.earned');
-  };
+  const open = (): void => router.push(`/trophy/${slot.id}`);
+  const ink = dimmed ? '$muted' : '$text';
+  const stamp = (size: number): ReactNode => (
+    <View opacity={dimmed ? 0.5 : 1}>
+      <SlotStamp slot={slot} size={size} />
+    </View>
+  );
 
-  return (
-    <Tappable
-      label={`${name}, ${describe()}`}
-      onPress={() => router.push(`/trophy/${slot.id}`)}
-      items="center"
-      gap={2}
-      px={4}
-      py={10}
-    >
-      <View opacity={dimmed ? 0.5 : 1} mb={4}>
-        <SlotStamp slot={slot} size={84} />
-      </View>
-      {slot.state !== 'hidden' && (
-        <Text size="caption" bold text="center" color={dimmed ? '$muted' : '$text'}>
-          {name}
+  if (slot.state === 'hidden') {
+    const hint = slot.hint[language];
+    return (
+      <Tappable
+        label={`${t('trophies.hidden')}, ${hint}`}
+        onPress={open}
+        flexDirection="row"
+        items="center"
+        gap={12}
+        p={6}
+      >
+        {stamp(56)}
+        <Text size="note" color={ink} flex={1}>
+          {hint}
         </Text>
-      )}
-      {slot.state !== 'earned' && (
-        <Text size="caption" text="center" color="$muted" numberOfLines={4}>
-          {describe()}
+      </Tappable>
+    );
+  }
+
+  const name = slot.trophy.name[language];
+  const progress = slot.state === 'open' ? format.fraction(slot.progress.have, slot.progress.need) : null;
+  return (
+    <Tappable label={`${name}, ${progress ?? t('trophies.earned')}`} onPress={open} items="center" px={4} py={10}>
+      {stamp(84)}
+      <Text size="caption" bold text="center" color={ink} mt={6}>
+        {name}
+      </Text>
+      {progress && (
+        <Text size="caption" text="center" color="$muted">
+          {progress}
         </Text>
       )}
     </Tappable>

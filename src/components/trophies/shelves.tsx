@@ -1,4 +1,5 @@
 import chunk from 'lodash-es/chunk';
+import partition from 'lodash-es/partition';
 import type { ReactElement, ReactNode } from 'react';
 import { View, XStack } from 'tamagui';
 
@@ -14,7 +15,7 @@ import { useStored } from '@/store/use-stored';
 
 import { ShelfSlot } from './shelf-slot';
 
-type Line = { kind: 'heading' | 'slots'; difficulty: Difficulty; slots: Slot[] };
+type Line = { kind: 'heading' | 'stamps' | 'riddle'; difficulty: Difficulty; slots: Slot[] };
 type Props = { shelves: Record<Difficulty, Slot[]>; children: ReactElement };
 
 /** Both shelves in one list, the current difficulty's first. `children` scroll above them. */
@@ -24,10 +25,15 @@ export function Shelves({ shelves, children }: Props): ReactNode {
   const columns = useColumns();
 
   const order: Difficulty[] = current === 'normal' ? ['normal', 'high'] : ['high', 'normal'];
-  const lines = order.flatMap((difficulty): Line[] => [
-    { kind: 'heading', difficulty, slots: shelves[difficulty] },
-    ...chunk(shelves[difficulty], columns).map((slots): Line => ({ kind: 'slots', difficulty, slots })),
-  ]);
+  const lines = order.flatMap((difficulty): Line[] => {
+    // A riddle is too long for a column, so each gets a line of its own until it is solved.
+    const [riddles, pictured] = partition<Slot>(shelves[difficulty], (slot) => slot.state === 'hidden');
+    return [
+      { kind: 'heading', difficulty, slots: shelves[difficulty] },
+      ...chunk(pictured, columns).map((slots): Line => ({ kind: 'stamps', difficulty, slots })),
+      ...riddles.map((slot): Line => ({ kind: 'riddle', difficulty, slots: [slot] })),
+    ];
+  });
 
   const heading = ({ difficulty, slots }: Line): ReactElement => {
     const named = { difficulty: t(`difficulty.names.${difficulty}`) };
@@ -44,10 +50,10 @@ export function Shelves({ shelves, children }: Props): ReactNode {
     );
   };
 
-  const row = ({ difficulty, slots }: Line): ReactElement => (
+  const row = ({ kind, difficulty, slots }: Line): ReactElement => (
     <XStack>
       {slots.map((slot, column) => (
-        <View key={column} width={`${100 / columns}%`}>
+        <View key={column} width={kind === 'riddle' ? '100%' : `${100 / columns}%`}>
           <ShelfSlot slot={slot} dimmed={difficulty !== current} />
         </View>
       ))}

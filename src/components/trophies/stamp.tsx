@@ -27,7 +27,7 @@ export function SlotStamp({ slot, size }: { slot: Slot; size: number }): ReactNo
         borderColor="$line"
         bg="$well"
       >
-        <Text size="figure" color="$muted" opacity={0.6}>
+        <Text bold fontSize={size * 0.4} lineHeight={size * 0.6} color="$muted" allowFontScaling={false}>
           ?
         </Text>
       </View>

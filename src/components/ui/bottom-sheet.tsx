@@ -40,11 +40,12 @@ export function BottomSheet({ open, title, onClose, children }: Props): ReactNod
       onOpenChange={(isOpen: boolean) => isOpen || onClose()}
       snapPointsMode="fit"
       dismissOnSnapToBottom
+      disableRemoveScroll
       unmountChildrenWhenHidden
       transition={transition}
     >
       <Sheet.Overlay
-        bg="rgba(0, 0, 0, 0.3)"
+        bg="rgba(0, 0, 0, 0.22)"
         transition={transition}
         enterStyle={{ opacity: 0 }}
         exitStyle={{ opacity: 0 }}

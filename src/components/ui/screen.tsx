@@ -11,6 +11,7 @@ import { IconButton } from './icon-button';
 import { Text } from './text';
 
 export const PAGE_MARGIN = 16;
+export const HEADER_HEIGHT = 56;
 
 /** A screen opened by a link may have nothing behind it. */
 export function goBack(): void {
@@ -33,7 +34,7 @@ export function Screen({ title, isTab, onBack = goBack, footer, children }: Prop
   const insets = useSafeAreaInsets();
   return (
     <YStack flex={1} bg="$page" pt={insets.top}>
-      <XStack items="center" minH={56} pl={isTab ? PAGE_MARGIN + 4 : 4} pr={PAGE_MARGIN}>
+      <XStack items="center" minH={HEADER_HEIGHT} pl={isTab ? PAGE_MARGIN + 4 : 4} pr={PAGE_MARGIN}>
         {!isTab && <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onBack} />}
         <Text role="heading" size={isTab ? 'heading' : 'title'} flex={1}>
           {title}

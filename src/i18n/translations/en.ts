@@ -4,6 +4,7 @@ export const en = {
     back: 'Back',
     cancel: 'Cancel',
     close: 'Close',
+    dismiss: 'Dismiss',
     delete: 'Delete',
     tryAgain: 'Try again',
     now: 'now',

@@ -7,6 +7,7 @@ export const ja: Translation = {
     back: '戻る',
     cancel: 'キャンセル',
     close: '閉じる',
+    dismiss: 'お知らせを閉じる',
     delete: '削除',
     tryAgain: 'もう一度試す',
     now: '現在',
@@ -196,8 +197,8 @@ export const ja: Translation = {
     earned: '獲得済み',
     earnedOne: 'トロフィーを獲得しました',
     earnedSeveral: 'トロフィーを{{number}}個獲得しました',
-    unlockedOption: '{{option}}が使えるようになりました',
-    unlocksOption: '獲得すると{{option}}が使えます',
+    unlockedOption: '{{option}}を解放',
+    unlocksOption: '特典：{{option}}',
     enlarge: 'スタンプを拡大',
   },
   settings: {

@@ -1,4 +1,4 @@
-import { compact } from 'lodash-es';
+import compact from 'lodash-es/compact';
 
 import { findArea } from '@/lib/areas/catalogue';
 

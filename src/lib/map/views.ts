@@ -2,7 +2,7 @@ import type { Point } from '@/lib/geo/point';
 
 export type MapView = { center: Point; zoom: number };
 
-export const ALL_OF_JAPAN: MapView = { center: { lat: 36.2, lon: 136.6 }, zoom: 3.7 };
+export const ALL_OF_JAPAN: MapView = { center: { lat: 36.5, lon: 137 }, zoom: 3.7 };
 
 /** About a prefecture across. */
 export function aroundTown({ lat, lon }: Point): MapView {
