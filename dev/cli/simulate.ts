@@ -17,7 +17,7 @@ import { numberIn, readCsvFile, runCommand } from './command';
 
 const USAGE = 'Usage: npm run -s simulate -- FILE.csv [--print csv|geojson|trophies]';
 
-/** A fix that goes back less than this came late or twice. One that goes back more shows the clock being put right. */
+/** A fix that goes back less than this came late or twice. */
 const CLOCK_CHANGE_MS = 30 * DAY_MS;
 
 function fixOf(row: CsvRow): Fix {
@@ -27,6 +27,12 @@ function fixOf(row: CsvRow): Fix {
   }
   const accuracyMetres = row.cells.accuracy ? numberIn(row, 'accuracy') : null;
   return { time, lat: numberIn(row, 'lat'), lon: numberIn(row, 'lon'), accuracyMetres };
+}
+
+/** The clock follows the fixes forward. It follows a long step back only if the file also ends before that step. */
+function clockAt(fix: Fix, clock: number, finalFix: Fix): number {
+  const wasPutRight = fix.time < clock - CLOCK_CHANGE_MS && finalFix.time < clock;
+  return wasPutRight ? fix.time : Math.max(clock, fix.time);
 }
 
 runCommand(async () => {
@@ -40,7 +46,7 @@ runCommand(async () => {
   const phone = standInPhone(nodeStorage(), boundariesOnDisk(), 0);
   phone.language = 'ja';
   for (const fix of fixes) {
-    if (fix.time > phone.time || fix.time < phone.time - CLOCK_CHANGE_MS) phone.time = fix.time;
+    phone.time = clockAt(fix, phone.time, fixes[fixes.length - 1]);
     await phone.location.deliver([fix]);
     const { storageError } = changes.getState();
     if (storageError) throw storageError;

@@ -25,8 +25,9 @@ export function storeFix(db: Database, reported: Fix, areas: AreaLookup): Sessio
   if (!fix) return [];
 
   const hasLeft = fix.areaCode !== (readOpenSession(db)?.areaCode ?? null);
-  const isFast = hasLeft && isFasterThanGround(fix, fixesBefore(db, fix.time));
-  if (isFast && interrupted && lastFix && isBack(interrupted.before.lastFix, lastFix, fix)) {
+  // A change of the clock clears `lastFix`, and no speed can be measured across one.
+  const isFast = hasLeft && lastFix !== null && isFasterThanGround(fix, fixesBefore(db, fix.time));
+  if (isFast && interrupted && isBack(interrupted.before.lastFix, lastFix, fix)) {
     return [...undoStray(db, interrupted, fix.time), ...storeFix(db, reported, areas)];
   }
 

@@ -1,4 +1,3 @@
-import { changes } from '@/services/changes';
 import { deleteAll } from '@/services/delete-all';
 
 import { at, OTA, SETAGAYA } from '../../support/geography';

@@ -4,7 +4,7 @@ import { deleteAll } from '@/services/delete-all';
 import { checkRecording } from '@/services/recorder';
 import { startTransitMode, stopTransitMode } from '@/services/transit-mode';
 
-import { at, KAWAGUCHI, MACHIDA, OTA, SETAGAYA } from '../../support/geography';
+import { at, KAWAGUCHI, MACHIDA, NAHA, OTA, SETAGAYA } from '../../support/geography';
 import {
   arrive,
   fixAt,
@@ -17,7 +17,7 @@ import {
   visitTo,
   wait,
 } from '../../support/phone';
-import { codesOf, countedTowns, staysOf } from '../../support/records';
+import { codesOf, countedTowns, staysOf, transitTowns } from '../../support/records';
 import { DAY, heldFixes, HOUR, passThrough, phoneUnderHigh, YEAR } from '../../support/travel';
 
 async function commute(phone, days) {
@@ -35,10 +35,20 @@ describe('a clock that was ahead and is put right', () => {
     expect(visitTo(phone, OTA).lastVisit).toBeLessThanOrEqual(phone.time);
   });
 
+  test('the first town afterwards does not look flown into', async () => {
+    const phone = newPhone();
+    wait(phone, YEAR);
+    await arrive(phone, SETAGAYA);
+    wait(phone, HOUR - YEAR);
+    await passThrough(phone, [OTA, NAHA], 3 * HOUR);
+    expect(transitTowns(phone)).toEqual([]);
+  });
+
   test('High opens after thirty real days', async () => {
     const phone = newPhone();
     wait(phone, YEAR);
-    await stay(phone, SETAGAYA, -YEAR);
+    await arrive(phone, SETAGAYA);
+    wait(phone, -YEAR);
     await stay(phone, SETAGAYA, 30 * DAY);
     expect(daysUntilHigh(settingsOf(phone), phone.time)).toBe(0);
   });
