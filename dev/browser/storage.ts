@@ -8,6 +8,7 @@ import { inTransaction } from '../stand-ins/transaction';
 
 /** SQLite in the page's memory. A reload is a fresh install. */
 export async function browserStorage(): Promise<Storage> {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- How Metro is told of an asset.
   const wasm = Asset.fromModule(require('sql.js/dist/sql-wasm.wasm'));
   const sqlJs = await initSqlJs({ locateFile: () => wasm.uri });
   let sqlite = new sqlJs.Database();

@@ -39,7 +39,8 @@ const BORDERS = {
 
 const SHADOWS = {
   none: () => undefined,
-  soft: () => '0 1px 6px rgba(20, 22, 28, 0.12)',
+  // The hairline keeps an edge on dark themes, where a shadow does not show.
+  soft: (palette: Palette) => `0 0 0 1px ${palette.line}80, 0 1px 6px rgba(20, 22, 28, 0.08)`,
   hard: (palette: Palette) => `3px 3px 0 ${palette.text}`,
   glow: (palette: Palette) => `0 0 16px ${palette.accent}66`,
 };

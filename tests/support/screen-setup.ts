@@ -1,1 +1,2 @@
 import '@shopify/flash-list/jestSetup';
+import 'react-native-gesture-handler/jestSetup';

@@ -22,7 +22,6 @@ import { useWords } from '@/hooks/use-words';
 import { AREA_LEVELS } from '@/lib/areas/area';
 import { areaOf } from '@/lib/areas/catalogue';
 import type { Point } from '@/lib/geo/point';
-import { ALL_OF_JAPAN, closeTo } from '@/lib/map/views';
 import { codesByTier } from '@/lib/stats/by-tier';
 import { savePreference } from '@/services/preferences';
 import { useStored } from '@/store/use-stored';
@@ -36,7 +35,7 @@ export default function MapScreen(): ReactNode {
   const { visits, progress } = useVisits();
   const level = useStored((stored) => stored.settings.mapLevel);
   const position = usePosition();
-  const { camera, lastFix, flyTo } = useCamera();
+  const { camera, lastFix, flyTo, showJapan } = useCamera();
   const [sheet, setSheet] = useState<{ code: string; open: boolean }>();
 
   const { top } = useSafeAreaInsets();
@@ -52,7 +51,7 @@ export default function MapScreen(): ReactNode {
 
   const recenter = (): void => {
     const here = position ?? lastFix;
-    if (here) flyTo(closeTo(here));
+    if (here) flyTo(here);
     else showToast({ title: t('map.noPosition') });
   };
 
@@ -84,7 +83,7 @@ export default function MapScreen(): ReactNode {
         <TransitChip self="flex-start" />
       </YStack>
       <YStack position="absolute" b={legendTop + GAP} r={12} gap={GAP}>
-        <IconButton floating icon={Scan} label={t('map.overview')} onPress={() => flyTo(ALL_OF_JAPAN)} />
+        <IconButton floating icon={Scan} label={t('map.overview')} onPress={showJapan} />
         <IconButton floating icon={LocateFixed} label={t('map.recenter')} onPress={recenter} />
       </YStack>
       <Card

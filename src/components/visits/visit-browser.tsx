@@ -40,7 +40,9 @@ export function VisitBrowser({ onOpen }: { onOpen?(code: string): void }): React
         />
       </YStack>
       <ListBody
-        topKey={sort + query}
+        // A reordered list keeps its views in the old order, which is the one a screen reader follows.
+        key={sort}
+        topKey={query}
         data={searchVisits(sorted, query)}
         keyExtractor={(visit) => visit.areaCode}
         renderItem={({ item }) => <TownCard code={item.areaCode} visit={item} onOpen={onOpen} />}
