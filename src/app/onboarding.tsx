@@ -13,7 +13,7 @@ import { ScrollBody } from '@/components/ui/scroll-body';
 import { Text } from '@/components/ui/text';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useWords } from '@/hooks/use-words';
-import { askAlways, askWhileUsing } from '@/services/permissions';
+import { askWhileUsing } from '@/services/permissions';
 import { savePreference } from '@/services/preferences';
 import { refreshRecording } from '@/store/use-recording-status';
 import { useStored } from '@/store/use-stored';
@@ -45,7 +45,7 @@ export default function OnboardingScreen(): ReactNode {
     dye: () => setStep('privacy'),
     privacy: () => setStep('permission'),
     permission: () => attempt(async (services) => ((await askWhileUsing(services)) ? setStep('always') : finish())),
-    always: () => attempt(askAlways).then(finish),
+    always: () => attempt(({ location }) => location.requestAlways()).then(finish),
   };
 
   if (isOnboarded) return <Redirect href="/" />;

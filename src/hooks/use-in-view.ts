@@ -9,7 +9,7 @@ function onAppStateChange(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
-export function useInForeground(): boolean {
+function useInForeground(): boolean {
   return useSyncExternalStore(onAppStateChange, useServices().isInForeground);
 }
 

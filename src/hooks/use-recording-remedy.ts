@@ -1,13 +1,13 @@
 import type { RecordingStatus } from '@/lib/recording/status';
-import { askAlways, askWhileUsing } from '@/services/permissions';
+import { askWhileUsing } from '@/services/permissions';
 import type { Services } from '@/services/services';
 import { refreshRecording } from '@/store/use-recording-status';
 
 import { useAttempt } from './use-attempt';
 import { useWords } from './use-words';
 
-async function askForEverything(services: Services): Promise<void> {
-  if (await askWhileUsing(services)) await askAlways(services);
+async function askForLocation(services: Services): Promise<void> {
+  if (await askWhileUsing(services)) await services.location.requestAlways();
   await refreshRecording(services);
 }
 
@@ -15,7 +15,7 @@ async function askForEverything(services: Services): Promise<void> {
 export function useRecordingRemedy(status: RecordingStatus | null): { title: string; onPress(): void } {
   const { t } = useWords();
   const attempt = useAttempt();
-  if (status === 'not-asked') return { title: t('status.allow'), onPress: () => attempt(askForEverything) };
+  if (status === 'not-asked') return { title: t('status.allow'), onPress: () => attempt(askForLocation) };
   if (status === 'failed') return { title: t('common.tryAgain'), onPress: () => attempt(refreshRecording) };
   const page = status === 'services-off' ? 'location-services' : 'app';
   return { title: t('status.openSettings'), onPress: () => attempt(({ location }) => location.openSettings(page)) };

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
+import { useStore } from 'zustand';
 
 import { describeAwards } from '@/i18n/awards';
 import { changes } from '@/services/changes';
@@ -12,14 +13,13 @@ import { useWords } from './use-words';
 export function useTrophyNotices(): void {
   const { notifier } = useServices();
   const { language } = useWords();
+  const earned = useStore(changes, (state) => state.earned);
 
-  useEffect(
-    () =>
-      changes.subscribe(({ earned }, before) => {
-        if (earned !== before.earned) showToast(describeAwards(earned, language));
-      }),
-    [language],
-  );
+  useEffect(() => {
+    if (earned.length === 0) return;
+    showToast(describeAwards(earned, language));
+    changes.setState({ earned: [] });
+  }, [earned, language]);
 
   useEffect(() => notifier.onTrophyOpened((trophyId) => router.push(`/trophy/${trophyId}`)), [notifier]);
 }

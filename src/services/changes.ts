@@ -5,7 +5,7 @@ import type { Trophy } from '@/lib/trophies/trophy';
 type Changes = {
   /** Goes up with every write. The screen in view then reads again. */
   revision: number;
-  /** The latest trophies earned while the app was in view. */
+  /** Trophies earned while the app was in view, until a toast has shown them. */
   earned: Trophy[];
   /** Why the records could not be opened, or a batch of fixes stored. */
   storageError: unknown;

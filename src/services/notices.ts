@@ -43,7 +43,6 @@ export async function announceTrophies(services: RecorderServices, earned: Troph
     ...describeAwards(earned, language),
     id: `trophy-${earned[0].id}`,
     channel: { id: 'trophies', name: translator(language)('notices.trophyChannel') },
-    trophyId: earned[0].id,
   });
 }
 

@@ -1,4 +1,8 @@
+import { readSettings, updateSettings } from '@/db/documents';
+
+import { openDatabase } from './database';
 import type { RecorderServices } from './services';
+import { write } from './write';
 
 /** Both platforms offer "Always" only after "while using". True if that much was granted. */
 export async function askWhileUsing({ location }: RecorderServices): Promise<boolean> {
@@ -7,8 +11,10 @@ export async function askWhileUsing({ location }: RecorderServices): Promise<boo
   return permission === 'while-using' || permission === 'always';
 }
 
-/** Asks for what the background needs: location always, and notifications for trophies and for a recorder gone quiet. */
-export async function askAlways({ location, notifier }: RecorderServices): Promise<void> {
-  await location.requestAlways();
-  await notifier.requestPermission();
+/** Asked when there is first something to notify of, however location came to be allowed, and never again. */
+export async function askForNotificationsOnce(services: RecorderServices): Promise<void> {
+  const { onboarded, askedForNotifications } = readSettings(openDatabase(services));
+  if (!onboarded || askedForNotifications) return;
+  write(services, (db) => updateSettings(db, { askedForNotifications: true }));
+  await services.notifier.requestPermission();
 }

@@ -5,6 +5,7 @@ import { isBlocked, statusOf, type RecordingStatus } from '@/lib/recording/statu
 import { changes, clearStorageError, reportStorageError } from './changes';
 import { openDatabase } from './database';
 import { postponeReminder, translatorOf, warnOfFailure } from './notices';
+import { askForNotificationsOnce } from './permissions';
 import { repairClock } from './recording/clock-repair';
 import { recordBatch } from './recording/record-batch';
 import { noteRecordingStopped } from './recording/stop';
@@ -81,14 +82,18 @@ async function check(services: RecorderServices): Promise<RecordingStatus> {
 /** For each return to the app. The phone cannot say whether updates still flow, so they are always started anew. */
 export async function resumeRecording(services: RecorderServices): Promise<RecordingStatus> {
   const status = await checkRecording(services);
+  const hasStarted = !isBlocked(status) && (await startUpdates(services));
+  if (hasStarted) await askForNotificationsOnce(services);
   await postponeReminder(services);
-  if (isBlocked(status)) return status;
+  return hasStarted || isBlocked(status) ? status : 'failed';
+}
 
+async function startUpdates(services: RecorderServices): Promise<boolean> {
   const t = translatorOf(services);
   try {
     await services.location.startRecording({ title: t('notices.recordingTitle'), body: t('notices.recordingBody') });
-    return status;
+    return true;
   } catch {
-    return 'failed';
+    return false;
   }
 }

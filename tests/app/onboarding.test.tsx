@@ -49,6 +49,18 @@ it('lets someone who chose "Not now" allow location from the map', async () => {
   expect(phone.location.starts).toHaveLength(1);
 });
 
+it('asks for notifications once, even when location is allowed later in the phone’s settings', async () => {
+  const phone = await reachPermissionPage('denied');
+  const ask = jest.spyOn(phone.notifier, 'requestPermission');
+  await tap('Continue');
+
+  phone.location.access.permission = 'always';
+  await relaunch(phone);
+  await relaunch(phone);
+
+  expect(ask).toHaveBeenCalledTimes(1);
+});
+
 it('is not shown again', async () => {
   const phone = await reachPermissionPage('always');
   await tap('Not now');

@@ -32,6 +32,7 @@ export const NEW_UNLOCK_CLOCKS: UnlockClocks = { recordingStartedAt: null, earli
 export type Settings = Preferences &
   UnlockClocks & {
     onboarded: boolean;
+    askedForNotifications: boolean;
     /** The version that was last launched, to notice an update. */
     launchedVersion: string | null;
   };
@@ -43,5 +44,6 @@ export const DEFAULT_SETTINGS: Settings = {
   language: 'system',
   mapLevel: 'municipality',
   onboarded: false,
+  askedForNotifications: false,
   launchedVersion: null,
 };

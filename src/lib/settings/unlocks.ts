@@ -2,7 +2,7 @@ import { DAY_MS } from '@/lib/time/units';
 
 import type { Difficulty, UnlockClocks } from './settings';
 
-export const HIGH_OPENS_AFTER_DAYS = 30;
+const HIGH_OPENS_AFTER_DAYS = 30;
 
 /** The days under High after which each of the Vault's tools opens. */
 export const TOOL_OPENS_AFTER_DAYS = { history: 0, 'next-move': 7, replay: 14, rings: 30 } as const;
