@@ -8,10 +8,9 @@ import { unlockedAppearance } from '@/lib/appearance/locks';
 import { parseBackup, type Backup } from '@/lib/files/backup';
 import { parseSessionsCsv } from '@/lib/files/csv-import';
 import { checkFileSize } from '@/lib/files/limits';
-import type { ClosedSession } from '@/lib/recording/session';
+import type { ClosedSession, Session } from '@/lib/recording/session';
 import { clocksUnder, timeUnderHighMs } from '@/lib/settings/unlocks';
 
-import { mergeIncoming } from './merging';
 import { letScreenDraw } from './pause';
 import type { RecorderServices, Services } from './services';
 import { writeRecords } from './write';
@@ -34,11 +33,12 @@ export async function pickFile(services: Services, kind: 'csv' | 'backup'): Prom
 
 export async function mergeFile(services: RecorderServices, file: ImportedFile): Promise<void> {
   await letScreenDraw();
-  await writeRecords(services, (db, now) => {
+  const incoming = file.sessions.map((session) => cutOffAt(session, services.now()));
+  const mergeTheRest = (db: Database, now: number): Session[] => {
     if (isBackup(file)) mergeBackupExtras(db, file, now);
-    const sessions = file.sessions.map((session) => cutOffAt(session, now));
-    return mergeIncoming(db, sessions, now);
-  });
+    return [];
+  };
+  await writeRecords(services, mergeTheRest, incoming);
 }
 
 /** The phone that made a backup may be a little ahead, and a session that reached past now would close the open one. */

@@ -5,7 +5,7 @@ import type { Trophy } from '@/lib/trophies/trophy';
 import { awardTrophies } from './awards';
 import { signalChange } from './changes';
 import { openDatabase } from './database';
-import { mergeAround } from './merging';
+import { mergeAround, mergeIncoming } from './merging';
 import { announceTrophies } from './notices';
 import type { RecorderServices } from './services';
 import { refreshSummaries } from './summaries';
@@ -18,17 +18,19 @@ export function write(services: RecorderServices, change: (db: Database, now: nu
 }
 
 /**
- * The one way to change records. `change` returns every session that it added, altered or removed; merging, summaries
- * and awards follow in the same transaction, which is committed before this function first waits.
+ * The one way to change records. `change` returns every session that it added, altered or removed, and `incoming` are
+ * sessions from a file. Merging, summaries and awards follow in the same transaction, which is committed before this
+ * function first waits.
  */
 export async function writeRecords(
   services: RecorderServices,
   change: (db: Database, now: number) => Session[],
+  incoming: Session[] = [],
 ): Promise<void> {
   let earned: Trophy[] = [];
   write(services, (db, now) => {
     const touched = change(db, now);
-    refreshSummaries(db, touched.concat(mergeAround(db, touched, now)), now);
+    refreshSummaries(db, touched.concat(mergeAround(db, touched, now), mergeIncoming(db, incoming, now)), now);
     earned = awardTrophies(db, now);
   });
   await announceTrophies(services, earned);

@@ -16,18 +16,36 @@ function phoneFromVersion1() {
 }
 
 describe('a database in schema version 1', () => {
-  test('opens with its fixes, sessions, window, totals, trophy and settings', () => {
-    const phone = phoneFromVersion1();
-    expect(fixesOf(phone)).toHaveLength(3);
-    expect(staysOf(phone)).toEqual([
+  test('keeps its fixes', () => {
+    expect(fixesOf(phoneFromVersion1())).toHaveLength(3);
+  });
+
+  test('keeps its sessions', () => {
+    expect(staysOf(phoneFromVersion1())).toEqual([
       [SETAGAYA.code, DAY + 10],
       [OTA.code, 10, 'transit'],
       [KAWAGUCHI.code, 'open'],
     ]);
-    expect(readWindows(openDatabase(phone))).toMatchObject([{ start: japanTime('2026-06-02 09:00') }]);
-    expect(visitTo(phone, SETAGAYA)).toMatchObject({ tier: 'overnight', nights: 1 });
-    expect(trophiesOf(phone)).toEqual(['first-town']);
-    expect(settingsOf(phone)).toMatchObject({ language: 'ja', theme: 'sakura', recordingStartedAt: START });
+  });
+
+  test('keeps its transit window', () => {
+    expect(readWindows(openDatabase(phoneFromVersion1()))).toMatchObject([{ start: japanTime('2026-06-02 09:00') }]);
+  });
+
+  test('keeps its totals', () => {
+    expect(visitTo(phoneFromVersion1(), SETAGAYA)).toMatchObject({ tier: 'overnight', summary: { nights: 1 } });
+  });
+
+  test('keeps its trophy', () => {
+    expect(trophiesOf(phoneFromVersion1())).toEqual(['first-town']);
+  });
+
+  test('keeps its settings', () => {
+    expect(settingsOf(phoneFromVersion1())).toMatchObject({
+      language: 'ja',
+      theme: 'sakura',
+      recordingStartedAt: START,
+    });
   });
 
   test('goes on recording from its open session', async () => {

@@ -3,7 +3,7 @@ import Flatbush from 'flatbush';
 export type ReadBytes = (offset: number, length: number) => Uint8Array;
 
 /** West, south, east and north, as whole numbers. */
-export type Box = [number, number, number, number];
+type Box = [number, number, number, number];
 export type BoxedRecord = { box: Box; bytes: Uint8Array };
 
 /** Records that are found by their boxes and read one at a time. */

@@ -2,7 +2,7 @@ export type Point = { lat: number; lon: number };
 
 const EARTH_RADIUS_METRES = 6_371_009;
 const RADIANS_PER_DEGREE = Math.PI / 180;
-export const METRES_PER_DEGREE = EARTH_RADIUS_METRES * RADIANS_PER_DEGREE;
+const METRES_PER_DEGREE = EARTH_RADIUS_METRES * RADIANS_PER_DEGREE;
 
 /** The great-circle distance. */
 export function distanceMetres(a: Point, b: Point): number {

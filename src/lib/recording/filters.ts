@@ -4,7 +4,7 @@ import { distanceMetres, offsetBy } from '@/lib/geo/point';
 import type { Fix, PlacedFix } from './fix';
 import type { RecorderState } from './recorder-state';
 
-export const MIN_MOVE_METRES = 300;
+const MIN_MOVE_METRES = 300;
 /** Worse than this is a guess from one distant mast, or approximate location. */
 const WORST_ACCURACY_METRES = 3000;
 /** Vaguer fixes wander across a border while the phone lies still. */

@@ -11,7 +11,7 @@ const LONGEST_HOURS = 72;
 /** The form's fields, as typed. */
 export type ManualEntry = { prefCode: string; areaCode: string; date: string; time: string; hours: string };
 
-export type EntryProblem =
+type EntryProblem =
   | 'no-prefecture'
   | 'no-municipality'
   | 'bad-date'

@@ -14,7 +14,7 @@ export const COUNTS_FROM_MS: Record<Difficulty, { municipality: number; prefectu
 export type Visit = Pick<AreaSummary, 'areaCode' | 'totalMs' | 'visitCount' | 'firstVisit' | 'lastVisit'> & {
   tier: Tier;
 };
-export type MunicipalityVisit = AreaSummary & Visit;
+type MunicipalityVisit = Visit & { summary: AreaSummary };
 
 /** Visited areas by level and code. An area that is missing is grey. */
 export type Visits = { municipality: Map<string, MunicipalityVisit>; prefecture: Map<string, Visit> };
@@ -26,7 +26,9 @@ export function visitsOf(summaries: AreaSummary[], difficulty: Difficulty): Visi
   const prefecture = new Map<string, Visit>();
 
   for (const summary of summaries) {
-    const town = { ...summary, tier: tierOf(summary) };
+    // Field by field: this runs for every town on every fix, and a spread is slow without a JIT.
+    const { areaCode, totalMs, visitCount, firstVisit, lastVisit } = summary;
+    const town = { areaCode, totalMs, visitCount, firstVisit, lastVisit, tier: tierOf(summary), summary };
     if (town.totalMs >= countsFrom.municipality) municipality.set(town.areaCode, town);
     const prefCode = town.areaCode.slice(0, 2);
     prefecture.set(prefCode, addToPrefecture(prefCode, prefecture.get(prefCode), town));

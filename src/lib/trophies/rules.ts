@@ -1,10 +1,11 @@
 import type { AreaLevel } from '@/lib/areas/area';
 import { MUNICIPALITIES, PREFECTURES } from '@/lib/areas/catalogue';
-import type { MunicipalityVisit, Visits } from '@/lib/tiers/visits';
+import type { AreaSummary } from '@/lib/tiers/summary';
+import type { Visits } from '@/lib/tiers/visits';
 import { HOUR_MS } from '@/lib/time/units';
 
 /** A way to say how well one town is known. */
-export type Measure = 'hours' | 'nights' | 'days' | 'seasons' | 'years';
+type Measure = 'hours' | 'nights' | 'days' | 'seasons' | 'years';
 
 /** Municipality codes, or `away`: every town but home, which is the one with the longest total stay. */
 type TownChoice = string[] | 'away';
@@ -33,7 +34,7 @@ export type TrophyFacts = {
 /** Whole numbers. `have` stops at `need`, where the trophy is earned. */
 export type Progress = { have: number; need: number };
 
-const MEASURES: Record<Measure, (town: MunicipalityVisit) => number> = {
+const MEASURES: Record<Measure, (town: AreaSummary) => number> = {
   hours: (town) => town.totalMs / HOUR_MS,
   nights: (town) => town.nights,
   days: (town) => town.days,
@@ -75,9 +76,9 @@ function wholePrefectures(visits: Visits): number {
   return PREFECTURES.length - new Set(missing.map((town) => town.prefCode)).size;
 }
 
-function visitedTowns({ municipality }: Visits, among?: TownChoice): MunicipalityVisit[] {
-  if (Array.isArray(among)) return among.flatMap((code) => municipality.get(code) ?? []);
-  const towns = [...municipality.values()];
+function visitedTowns({ municipality }: Visits, among?: TownChoice): AreaSummary[] {
+  if (Array.isArray(among)) return among.flatMap((code) => municipality.get(code)?.summary ?? []);
+  const towns = [...municipality.values()].map((visit) => visit.summary);
   if (among === 'away') {
     const totals = towns.map((town) => town.totalMs);
     const home = totals.indexOf(Math.max(...totals));
@@ -92,6 +93,6 @@ function countAtLeast(values: number[], floor: number): number {
   return count;
 }
 
-function countPrefectures(towns: MunicipalityVisit[]): number {
+function countPrefectures(towns: AreaSummary[]): number {
   return new Set(towns.map((town) => town.areaCode.slice(0, 2))).size;
 }

@@ -126,7 +126,7 @@ export const COLLECTIONS: Trophy[] = [
     name: { ja: '東西南北', en: 'The Four Ends' },
     description: {
       ja: '旅で行ける日本の東西南北の端、4つの市町村をすべて訪れる。',
-      en: 'Visit the 4 municipalities at the farthest north, east, south and west that a traveler can reach.',
+      en: 'Visit the 4 municipalities at the farthest north, east, south and west that a traveller can reach.',
     },
     rule: visitAll('municipality', ['01214', '01223', '47381', '47382']),
   },

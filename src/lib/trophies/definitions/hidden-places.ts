@@ -9,7 +9,7 @@ export const HIDDEN_PLACES: Trophy[] = [
     name: { ja: 'てっぺんの岬', en: 'Top of Japan' },
     description: {
       ja: '北海道稚内市を訪れる。宗谷岬は旅で行ける日本の最北端で、晴れた日にはサハリンが見える。',
-      en: 'Visit Wakkanai, Hokkaido. Cape Sōya is as far north as a traveler can go, with Sakhalin in sight on a clear day.',
+      en: 'Visit Wakkanai, Hokkaido. Cape Sōya is as far north as a traveller can go, with Sakhalin in sight on a clear day.',
     },
     hint: {
       ja: '線路も国道も、北へ向かえばここで終わる。三角の碑の先には海峡だけ。',
@@ -23,7 +23,7 @@ export const HIDDEN_PLACES: Trophy[] = [
     name: { ja: '朝日にいちばん近い街', en: 'First Light' },
     description: {
       ja: '北海道根室市を訪れる。納沙布岬は旅で行ける日本の最東端で、北海道で最初の洋式灯台がともった地。',
-      en: 'Visit Nemuro, Hokkaido. Cape Nosappu is as far east as a traveler can go, and had Hokkaido’s first modern lighthouse.',
+      en: 'Visit Nemuro, Hokkaido. Cape Nosappu is as far east as a traveller can go, and had Hokkaido’s first modern lighthouse.',
     },
     hint: {
       ja: '花が咲くという名のカニを味わい、東の果ての灯台で朝日を待つ。',
@@ -169,7 +169,7 @@ export const HIDDEN_PLACES: Trophy[] = [
     },
     hint: {
       ja: 'おとなりは、どちらを向いてもよその県。丸太の筏で急流を下る村。',
-      en: 'Every neighbor of this village is in another prefecture. Ride its rapids on a raft of logs.',
+      en: 'Every neighbour of this village is in another prefecture. Ride its rapids on a raft of logs.',
     },
     rule: visitAll('municipality', ['30427']),
   },
