@@ -9,7 +9,7 @@ export async function startWorkbench(): Promise<string> {
   const server = spawn('npm', ['run', '-s', 'dev', '--', '--port', String(PORT)], {
     detached: true,
     stdio: ['ignore', 'ignore', 'inherit'],
-    env: { ...process.env, BROWSER: 'none', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+    env: { ...process.env, BROWSER: 'none' },
   });
   server.unref();
   process.on('exit', () => {

@@ -9,7 +9,7 @@ export function waves(ink: string, top: number): Art {
   return range(top + 16, 100, 9).map((y, row) => put(repeated(7, 30, 0, fan), [row % 2 ? -105 : -90, y]));
 }
 
-export function ripples(ink: string, top: number): Art {
+function ripples(ink: string, top: number): Art {
   const ripple = line(ink, 2, 'M-10 0 q5 4 10 0 q5 4 10 0');
   return put(put(ripple, [-52, 9], [2, 11], [52, 10], [-26, 22], [28, 24], [-2, 35], [-44, 38], [34, 46]), [0, top]);
 }

@@ -4,10 +4,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { View, XStack } from 'tamagui';
 
+import { HiddenStamp, Stamp } from '@/components/trophies/stamp';
 import { Icon } from '@/components/ui/icon';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
-import { useColumns } from '@/hooks/use-columns';
 import { useWords } from '@/hooks/use-words';
 import { describeLock } from '@/i18n/awards';
 import { lockOn } from '@/lib/appearance/locks';
@@ -18,7 +18,6 @@ import { Swatch } from './swatch';
 
 export function ChoiceTile({ choice }: { choice: AppearanceChoice }): ReactNode {
   const { t, language } = useWords();
-  const columns = useColumns();
   const isInUse = useStored((stored) => stored.settings[groupOf(choice)] === choice);
   const lock = useStored((stored) => lockOn(choice, stored.awards));
   const name = t(`appearance.options.${choice}`);
@@ -27,7 +26,7 @@ export function ChoiceTile({ choice }: { choice: AppearanceChoice }): ReactNode 
     <Tappable
       label={[name, isInUse && t('appearance.inUse'), lock && describeLock(lock, language)].filter(Boolean).join(', ')}
       onPress={() => router.push(`/preview/${choice}`)}
-      width={`${Math.floor(100 / columns)}%`}
+      minW="33.3%"
       p={4}
       pb={8}
       gap={4}
@@ -40,6 +39,11 @@ export function ChoiceTile({ choice }: { choice: AppearanceChoice }): ReactNode 
         borderColor={isInUse ? '$primary' : '$line'}
       >
         <Swatch choice={choice} />
+        {lock && (
+          <View position="absolute" r={2} b={2}>
+            {lock.hint ? <HiddenStamp size={32} /> : <Stamp trophyId={lock.id} size={32} />}
+          </View>
+        )}
       </View>
       <XStack items="center" justify="center" gap={4}>
         {lock && <Icon glyph={Lock} color="muted" size={14} />}

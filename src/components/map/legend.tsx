@@ -15,11 +15,11 @@ export function Legend(): ReactNode {
   const { t } = useWords();
   const { dye } = useLook();
   return (
-    <XStack role="group" aria-label={t('map.legend')} flexWrap="wrap" gap={3}>
+    <XStack role="group" aria-label={t('map.legend')} flexWrap="wrap" columnGap={3} rowGap={8}>
       {HALVES.map((half) => (
         <XStack key={half[0]} grow={1} gap={3}>
           {half.map((step) => (
-            <YStack key={step} grow={1} gap={2}>
+            <YStack key={step} grow={1} gap={1}>
               <View height={8} rounded={2} bg={dye[step]} />
               <Text size="caption" text="center" maxFontSizeMultiplier={MOST_GROWTH.legend}>
                 {t(`tiers.${step}`)}

@@ -1,13 +1,13 @@
 import chunk from 'lodash-es/chunk';
 import partition from 'lodash-es/partition';
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { View, XStack } from 'tamagui';
 
 import { Card } from '@/components/ui/card';
 import { ListBody } from '@/components/ui/list-body';
 import { Meter } from '@/components/ui/meter';
 import { Text } from '@/components/ui/text';
-import { useColumns } from '@/hooks/use-columns';
 import { useWords } from '@/hooks/use-words';
 import type { Difficulty } from '@/lib/settings/settings';
 import type { Slot } from '@/lib/trophies/shelf';
@@ -22,7 +22,7 @@ type Props = { shelves: Record<Difficulty, Slot[]>; children: ReactElement };
 export function Shelves({ shelves, children }: Props): ReactNode {
   const { t } = useWords();
   const current = useStored((stored) => stored.settings.difficulty);
-  const columns = useColumns();
+  const columns = useWindowDimensions().fontScale > 1.3 ? 2 : 3;
 
   const order: Difficulty[] = current === 'normal' ? ['normal', 'high'] : ['high', 'normal'];
   const lines = order.flatMap((difficulty): Line[] => {

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, ScrollView, useWindowDimensions } from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, Platform, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Sheet, View, XStack, YStack } from 'tamagui';
@@ -21,8 +21,10 @@ export function BottomSheet({ open, title, onClose, children }: Props): ReactNod
   const transition = useReducedMotion() ? '0ms' : '200ms';
 
   useEffect(() => {
-    if (open) Keyboard.dismiss();
-  }, [open]);
+    if (!open) return;
+    Keyboard.dismiss();
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [open, title]);
 
   useEffect(() => {
     if (!open || Platform.OS !== 'android') return;
@@ -59,13 +61,11 @@ export function BottomSheet({ open, title, onClose, children }: Props): ReactNod
             </Text>
             <IconButton icon={X} label={t('common.close')} color="muted" onPress={onClose} />
           </XStack>
-          <ScrollView
-            style={{ maxHeight: height * 0.65 }}
-            contentContainerStyle={{ paddingHorizontal: 20, gap: 16 }}
-            alwaysBounceVertical={false}
-          >
-            {children}
-          </ScrollView>
+          <Sheet.ScrollView maxH={height * 0.7} bounces={false}>
+            <YStack px={20} gap={16}>
+              {children}
+            </YStack>
+          </Sheet.ScrollView>
         </YStack>
       </Sheet.Frame>
     </Sheet>

@@ -19,6 +19,7 @@ export function ListBody<Item>({ topKey, ...props }: Props<Item>): ReactNode {
   return (
     <FlashList
       ref={list}
+      automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // On by default, and then a new order scrolls after whichever row was at the top.

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
+import { KeyboardAvoidingView, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { XStack, YStack } from 'tamagui';
 
@@ -40,7 +40,8 @@ export function Screen({ title, isTab, onBack = goBack, footer, children }: Prop
           {title}
         </Text>
       </XStack>
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      {/* On iOS the scroll views make room themselves, and bring the field into view as well. */}
+      <KeyboardAvoidingView enabled={Platform.OS === 'android'} behavior="padding" style={{ flex: 1 }}>
         {children}
       </KeyboardAvoidingView>
       {footer && (

@@ -11,6 +11,7 @@ export function ScrollBody({ centred, children }: { centred?: boolean; children:
   const bottomInset = useBottomInset();
   return (
     <ScrollView
+      automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         { gap: spacing, paddingHorizontal: PAGE_MARGIN, paddingTop: 8, paddingBottom: bottomInset + PAGE_MARGIN },

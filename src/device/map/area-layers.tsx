@@ -1,4 +1,5 @@
 import { FillLayer, LineLayer, ShapeSource } from '@rnmapbox/maps';
+import type { ReactNode } from 'react';
 
 import type { AreaLevel } from '@/lib/areas/area';
 import { fillExpression } from '@/lib/map/fill-expression';
@@ -12,7 +13,7 @@ type Props = Pick<MapSurfaceProps, 'codesByTier' | 'paint' | 'selectedCode'> & {
 };
 
 /** One level's polygons. The level that is out of view is hidden and not removed, so that each file is read once. */
-export function AreaLayers({ level, url, visible, labelLayer, codesByTier, paint, selectedCode }: Props) {
+export function AreaLayers({ level, url, visible, labelLayer, codesByTier, paint, selectedCode }: Props): ReactNode {
   const visibility = visible ? 'visible' : 'none';
   const fillColor = visible ? fillExpression(codesByTier, paint.tiers, paint.unvisited) : paint.unvisited;
 

@@ -1,5 +1,5 @@
 import { MapView } from '@rnmapbox/maps';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AREA_LEVELS } from '@/lib/areas/area';
@@ -16,7 +16,7 @@ const STYLE_TIMEOUT_MS = 5 * SECOND_MS;
 const MARGIN_POINTS = 8;
 const LOGO_WIDTH_POINTS = 88;
 
-export function MapboxSurface(props: MapSurfaceProps) {
+export function MapboxSurface(props: MapSurfaceProps): ReactNode {
   const [prepared, setPrepared] = useState(false);
 
   useEffect(() => {
@@ -31,7 +31,7 @@ export function MapboxSurface(props: MapSurfaceProps) {
 }
 
 /** One try at a base map. Mapbox draws no polygon without a style, so one that fails gives way to a plain one. */
-function StyledMap(props: MapSurfaceProps) {
+function StyledMap(props: MapSurfaceProps): ReactNode {
   const { shapeUrls, codesByTier, paint, language, camera, bottomInset, selectedCode, position, onPress } = props;
   const [baseMap, setBaseMap] = useState<'loading' | 'loaded' | 'failed'>(accessToken() ? 'loading' : 'failed');
 

@@ -1,9 +1,9 @@
 import { Camera, type CameraStop } from '@rnmapbox/maps';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 
 import type { CameraTarget } from '@/services/interfaces/map-surface';
 
-export function TargetCamera({ target }: { target: CameraTarget }) {
+export function TargetCamera({ target }: { target: CameraTarget }): ReactNode {
   const camera = useRef<Camera>(null);
 
   // A command, because unchanged props would not bring the camera back after the user has panned away.
