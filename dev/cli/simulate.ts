@@ -25,6 +25,11 @@ function fixOf(row: CsvRow): Fix {
   if (time === null) {
     throw new Error(`Line ${row.line}: time is not a date, year first, with a time of day ("${row.cells.time}").`);
   }
+  if (/^\d{1,3},\d{3}$/.test(row.cells.accuracy)) {
+    throw new Error(
+      `Line ${row.line}: the comma in accuracy "${row.cells.accuracy}" could mark thousands or decimals.`,
+    );
+  }
   const accuracyMetres = row.cells.accuracy ? numberIn(row, 'accuracy') : null;
   return { time, lat: numberIn(row, 'lat'), lon: numberIn(row, 'lon'), accuracyMetres };
 }
