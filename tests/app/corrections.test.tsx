@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { startTransitMode } from '@/services/transit-mode';
 
 import { colourOf, listedTowns, openApp, openTab, pass, relaunch, tap } from '../support/app';
-import { OTA } from '../support/geography';
-import { newPhone, sessionsOf, wait } from '../support/phone';
+import { KAWAGUCHI, OTA, SETAGAYA } from '../support/geography';
+import { newPhone, sessionsOf, stay, wait } from '../support/phone';
 import { afterDayTrip, DAY_MINUTES } from '../support/travellers';
 
 describe('a session marked as transit in Place detail', () => {
@@ -39,10 +39,23 @@ describe('tidy-up', () => {
     const phone = await afterDayTrip();
     await openApp(phone, '/tidy-up');
 
-    await tap('Select all of Mon, Jun 1', 'checkbox');
+    await tap('Whole day, Mon, Jun 1', 'checkbox');
     await tap('Mark as transit');
 
     expect(sessionsOf(phone).map((session) => session.transit)).toEqual([true, true, true]);
+  });
+
+  it('marks a day’s brief passes and leaves the stays before and after', async () => {
+    const phone = newPhone();
+    await stay(phone, SETAGAYA, 15);
+    await stay(phone, OTA, 14);
+    await stay(phone, KAWAGUCHI, 5);
+    await openApp(phone, '/tidy-up');
+
+    await tap(/^Under 15 min/, 'checkbox');
+    await tap('Mark as transit');
+
+    expect(sessionsOf(phone).map((session) => session.transit)).toEqual([false, true, false]);
   });
 
   it('leaves out what ended more than a week ago', async () => {

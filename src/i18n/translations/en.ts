@@ -225,7 +225,7 @@ export const en = {
     title: 'Movement tidy-up',
     period: 'Last 7 days',
     explanation: 'Select the towns you only rode through. Nothing is deleted, and you can restore them at any time.',
-    selectDay: 'Select all of {{day}}',
+    brief: 'Under 15 min',
     wholeDay: 'Whole day',
     selected: '{{number}} selected',
     mark: 'Mark as transit',
