@@ -66,10 +66,14 @@ export function BrowserMap(props: MapSurfaceProps): ReactNode {
   }, []);
 
   useEffect(() => {
+    map.current?.setStyle(JSON.parse(style));
+  }, [style]);
+
+  useEffect(() => {
     // Screenshots wait for this mark to go.
     container.current?.setAttribute('aria-busy', 'true');
-    map.current?.setStyle(JSON.parse(style)).once('idle', () => container.current?.removeAttribute('aria-busy'));
-  }, [style]);
+    map.current?.once('idle', () => container.current?.removeAttribute('aria-busy'));
+  }, [style, camera]);
 
   useEffect(() => {
     map.current?.easeTo({ center: camera.center, zoom: camera.zoom, duration: camera.durationMs });

@@ -9,7 +9,9 @@ const STEP_METRES = 500;
 type Stop = Point & { name: string; kmh: number; restMinutes: number };
 
 const STOPS: Stop[] = [
-  { name: 'Shinjuku', lat: 35.69, lon: 139.7, kmh: 5, restMinutes: 30 },
+  { name: 'Home', lat: 35.65, lon: 139.65, kmh: 5, restMinutes: 30 },
+  { name: 'The office', lat: 35.69, lon: 139.76, kmh: 30, restMinutes: 450 },
+  { name: 'Home', lat: 35.65, lon: 139.65, kmh: 30, restMinutes: 900 },
   { name: 'Kamakura', lat: 35.32, lon: 139.55, kmh: 50, restMinutes: 180 },
   { name: 'Isehara', lat: 35.4, lon: 139.31, kmh: 50, restMinutes: 20 },
   { name: 'Hakone', lat: 35.23, lon: 139.05, kmh: 40, restMinutes: 960 },
@@ -22,7 +24,7 @@ const STOPS: Stop[] = [
   { name: 'Kawagoe', lat: 35.92, lon: 139.48, kmh: 120, restMinutes: 0 },
 ];
 
-/** Two days around central Honshu, starting after `time`. */
+/** A day's commute, then two days around central Honshu and back by bullet train, starting after `time`. */
 export function sampleTrip(time: number): Fix[] {
   const fixes: Fix[] = [];
   let from: Point = STOPS[0];

@@ -17,9 +17,10 @@ export async function firstMonth(user: User): Promise<void> {
 async function travel(user: User): Promise<void> {
   const { t, page, tap, shoot } = user;
   await user.workbench('Play the sample trip');
-  await tap(t('map.recenter'));
-  await shoot('map-toast');
+  await shoot('map-trip');
   await closeToasts(user);
+  await tap(t('map.recenter'));
+  await shoot('map-town');
   await page.locator('canvas').click();
   await user.see(t('place.totalStay'));
   await shoot('map-sheet');
@@ -39,7 +40,7 @@ async function correct(user: User): Promise<void> {
 
   await openTab('settings');
   await tap(t('tidyUp.title'));
-  await page.getByRole('checkbox').nth(2).click();
+  await page.getByRole('checkbox').filter({ hasText: /\d:\d/ }).nth(1).click();
   await tap(t('tidyUp.mark'));
   await user.see(t('tidyUp.marked', { number: 1 }));
   await closeToasts(user);

@@ -17,10 +17,10 @@ export const BASE_MAPS: Record<OptionOf<'mapStyle'>, Record<Scheme, BaseMap>> = 
   },
   terrain: {
     light: baseMap('outdoors-v12', '#B5DCE8', '#8A9480', 0.75),
-    dark: baseMap('outdoors-v12', '#16323D', '#0E2028', 0.85),
+    dark: baseMap('outdoors-v12', '#27596B', '#0E2028', 0.85),
   },
   satellite: {
     light: baseMap('satellite-streets-v12', '#2F4A4C', '#FFFFFF', 0.8),
-    dark: baseMap('satellite-streets-v12', '#03070C', '#8B94A0', 0.8),
+    dark: baseMap('satellite-streets-v12', '#071A45', '#8B94A0', 0.8),
   },
 };

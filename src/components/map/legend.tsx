@@ -20,7 +20,13 @@ export function Legend(): ReactNode {
         <XStack key={half[0]} grow={1} gap={3}>
           {half.map((step) => (
             <YStack key={step} grow={1} gap={1}>
-              <View height={8} rounded={2} bg={dye[step]} />
+              <View
+                height={8}
+                rounded={2}
+                bg={dye[step]}
+                borderWidth={step === 'unvisited' ? 1 : 0}
+                borderColor="$line"
+              />
               <Text size="caption" text="center" maxFontSizeMultiplier={MOST_GROWTH.legend}>
                 {t(`tiers.${step}`)}
               </Text>
