@@ -36,7 +36,7 @@ export function standInPhone<S extends Storage>(storage: S, boundaries: Boundari
     now: () => phone.time,
     systemLanguage: () => phone.language,
     isInForeground: () => phone.inForeground,
-    async clearMapCache() {},
+    async eraseMapTiles() {},
   };
   startRecorder(phone);
   return phone;

@@ -20,7 +20,7 @@ const QUESTIONS = ['battery', 'tiers', 'missing', 'count', 'high', 'privacy', 'n
 const CREDITS = ['boundaries', 'names', 'map', 'font', 'libraries'] as const;
 const LIBRARY_NAMES = Object.keys(dependencies).join(', ');
 
-export default function AboutScreen(): ReactNode {
+export default function AboutAndFaqScreen(): ReactNode {
   const { t } = useWords();
   const { appVersion } = useServices();
   const [unfolded, setUnfolded] = useState<string | null>(null);

@@ -10,7 +10,7 @@ import { LANGUAGE_CHOICES } from '@/lib/settings/settings';
 import { savePreference } from '@/services/preferences';
 import { useStored } from '@/store/use-stored';
 
-export default function LanguageScreen(): ReactNode {
+export default function ChooseLanguageScreen(): ReactNode {
   const { t } = useWords();
   const attempt = useAttempt();
   const chosen = useStored((stored) => stored.settings.language);

@@ -6,7 +6,7 @@ import { Root } from '@/root';
 import type { RecorderServices, Services } from '@/services/services';
 
 import { fileExchange } from './file-exchange';
-import { clearMapCache } from './map/mapbox';
+import { eraseMapTiles } from './map/mapbox';
 import { MapboxSurface } from './map/mapbox-surface';
 
 /** The root, with all that a background start leaves out. The splash screen stays until the root hides it. */
@@ -16,7 +16,7 @@ export function createScreens(recorderServices: RecorderServices): ReactElement 
   const services: Services = {
     ...recorderServices,
     files: fileExchange,
-    clearMapCache,
+    eraseMapTiles,
     appVersion: `${nativeApplicationVersion} (${nativeBuildVersion})`,
   };
   return <Root services={services} MapSurface={MapboxSurface} />;

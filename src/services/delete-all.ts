@@ -17,5 +17,5 @@ export async function deleteAll(services: Services): Promise<void> {
   });
   // Started together, so that one failure does not leave the other traces behind.
   const scrub = async (): Promise<void> => scrubFiles(openDatabase(services));
-  await Promise.all([scrub(), services.files.removeAll(), services.clearMapCache(), services.notifier.dismissAll()]);
+  await Promise.all([scrub(), services.files.removeAll(), services.eraseMapTiles(), services.notifier.dismissAll()]);
 }

@@ -20,7 +20,7 @@ export type RecorderServices = {
 /** What an entry point hands to the screens, beside the map. */
 export type Services = RecorderServices & {
   files: FileExchange;
-  clearMapCache(): Promise<void>;
+  eraseMapTiles(): Promise<void>;
   /** As About shows it, build number included. */
   appVersion: string;
 };

@@ -40,11 +40,11 @@ test('difficulty, both clocks and locked options are reset, while language and f
 
 test('exported files, the tile cache and shown notifications go too', async () => {
   const phone = await usedPhone();
-  phone.clearMapCache = jest.fn();
+  phone.eraseMapTiles = jest.fn();
   await exportAndShare(phone, 'csv', () => {});
   await deleteAll(phone);
   expect(phone.files.cache.size).toBe(0);
-  expect(phone.clearMapCache).toHaveBeenCalled();
+  expect(phone.eraseMapTiles).toHaveBeenCalled();
   expect([...phone.notifier.notices.keys()]).toEqual(['reminder']);
 });
 

@@ -17,6 +17,6 @@ export function prepareMapbox(): Promise<void> {
 }
 
 /** Cached tiles show which places were looked at. */
-export function clearMapCache(): Promise<void> {
+export function eraseMapTiles(): Promise<void> {
   return clearData();
 }

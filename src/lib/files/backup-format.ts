@@ -8,7 +8,7 @@ import { DEFAULT_SETTINGS, DIFFICULTIES, LANGUAGE_CHOICES } from '@/lib/settings
 export const BACKUP_FORMAT = 'machizome-backup';
 
 /** Raise it when an older release could misread the file. Every earlier version has to stay readable. */
-export const BACKUP_VERSION = 1;
+export const FORMAT_VERSION = 1;
 
 /** The range that every screen and export can write as a date. */
 const EARLIEST_TIME = Date.UTC(1000, 0, 1);

@@ -8,7 +8,7 @@ import type { Award } from '@/lib/trophies/award';
 
 import {
   BACKUP_FORMAT,
-  BACKUP_VERSION,
+  FORMAT_VERSION,
   contentSchema,
   isSessionRow,
   labelSchema,
@@ -35,7 +35,7 @@ export function* backupPieces(head: Omit<Backup, 'sessions'>, sessionPages: Iter
   const { createdAt, recordingStartedAt, highMs, preferences, awards } = head;
   const windows = head.windows.map((window) => stoppedBy(window, createdAt));
   const fields = { createdAt, recordingStartedAt, highMs, preferences, windows, awards };
-  const unclosed = JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, ...fields }).slice(0, -1);
+  const unclosed = JSON.stringify({ format: BACKUP_FORMAT, version: FORMAT_VERSION, ...fields }).slice(0, -1);
 
   yield `${unclosed},"sessions":[`;
   let separator = '';
@@ -52,7 +52,7 @@ export function parseBackup(text: string, now: number): Backup {
   const json = parseJson(text.trim());
   const label = labelSchema.safeParse(json);
   if (!label.success) throw new FileProblemError({ kind: 'foreign' });
-  if (label.data.version > BACKUP_VERSION) throw new FileProblemError({ kind: 'newer' });
+  if (label.data.version > FORMAT_VERSION) throw new FileProblemError({ kind: 'newer' });
 
   const content = contentSchema.safeParse(json);
   if (!content.success) throw new FileProblemError({ kind: 'damaged', value: content.error.issues[0].path.join('.') });

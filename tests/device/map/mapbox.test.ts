@@ -37,7 +37,7 @@ test('telemetry is turned off, but not before the token is in', async () => {
 });
 
 test("clearing the map's cache clears Mapbox's data", async () => {
-  await launchWithToken('pk.test').clearMapCache();
+  await launchWithToken('pk.test').eraseMapTiles();
 
   expect(mockMapbox.clearData).toHaveBeenCalled();
 });
