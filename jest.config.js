@@ -1,3 +1,6 @@
+// Dates must be Japan's wherever the phone is, so every test runs on the far side of the Pacific.
+process.env.TZ = 'America/Los_Angeles';
+
 const MODULE_PACKAGES = [
   'react-native',
   '@react-native',
