@@ -38,7 +38,10 @@ export function ChoiceTile({ choice }: { choice: AppearanceChoice }): ReactNode 
         borderWidth={isInUse ? 3 : 1}
         borderColor={isInUse ? '$primary' : '$line'}
       >
-        <Swatch choice={choice} />
+        {/* Out of the flow, so that only the caption can widen the tile. */}
+        <View position="absolute" t={0} r={0} b={0} l={0}>
+          <Swatch choice={choice} />
+        </View>
         {lock && (
           <View position="absolute" r={2} b={2}>
             {lock.hint ? <HiddenStamp size={32} /> : <Stamp trophyId={lock.id} size={32} />}

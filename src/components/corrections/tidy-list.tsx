@@ -58,7 +58,13 @@ export function TidyList({ sessions, now, selectedIds, onSelect }: Props): React
     return (
       <ListCard {...checkbox}>
         <Tick checked={checkbox.checked} />
-        <SessionText title={format.area(areaCode)} place={format.prefectureOf(areaCode)} session={session} now={now} />
+        <SessionText
+          flex={1}
+          title={format.area(areaCode)}
+          place={format.prefectureOf(areaCode)}
+          session={session}
+          now={now}
+        />
       </ListCard>
     );
   };

@@ -21,12 +21,12 @@ export function TransitChip(layout: Pick<XStackProps, 'self'>): ReactNode {
   return (
     <XStack items="center" maxW="100%" gap={8} p={2} pl={14} bg="$card" rounded={controlRadius} {...edge} {...layout}>
       <Icon glyph={TrainFront} color="accent" size={20} />
-      <Text size="note" bold grow={1} shrink={1}>
+      <Text size="note" bold shrink={1}>
         {window.end === null
           ? t('transit.activeNoEnd')
           : t('transit.activeUntil', { time: format.date(window.end, 'time') })}
       </Text>
-      <Button tone="quiet" py={0} title={t('transit.stop')} onPress={() => attempt(stopTransitMode)} />
+      <Button tone="quiet" ml="auto" py={0} title={t('transit.stop')} onPress={() => attempt(stopTransitMode)} />
     </XStack>
   );
 }

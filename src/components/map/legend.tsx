@@ -1,38 +1,35 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View, XStack, YStack } from 'tamagui';
 
 import { Text } from '@/components/ui/text';
 import { useLook } from '@/hooks/use-look';
 import { useWords } from '@/hooks/use-words';
+import type { Language } from '@/lib/settings/settings';
 import { TIERS } from '@/lib/tiers/tier';
 import { MOST_GROWTH } from '@/theme/type-scale';
 
 const STEPS = ['unvisited', ...TIERS] as const;
-/** Where six names do not fit a line, the legend breaks into two even halves. */
-const HALVES = [STEPS.slice(0, 3), STEPS.slice(3)];
 
+/** One line of six names, or two lines of three where they overflow it. */
 export function Legend(): ReactNode {
-  const { t } = useWords();
+  const { t, language } = useWords();
   const { dye } = useLook();
+  const [overflowsIn, setOverflowsIn] = useState<Language>();
   return (
     <XStack role="group" aria-label={t('map.legend')} flexWrap="wrap" columnGap={3} rowGap={8}>
-      {HALVES.map((half) => (
-        <XStack key={half[0]} grow={1} gap={3}>
-          {half.map((step) => (
-            <YStack key={step} grow={1} gap={1}>
-              <View
-                height={8}
-                rounded={2}
-                bg={dye[step]}
-                borderWidth={step === 'unvisited' ? 1 : 0}
-                borderColor="$line"
-              />
-              <Text size="caption" text="center" maxFontSizeMultiplier={MOST_GROWTH.legend}>
-                {t(`tiers.${step}`)}
-              </Text>
-            </YStack>
-          ))}
-        </XStack>
+      {STEPS.map((step) => (
+        <YStack
+          key={step}
+          grow={1}
+          minW={overflowsIn === language ? '30%' : 0}
+          gap={1}
+          onLayout={(event) => event.nativeEvent.layout.y > 0 && setOverflowsIn(language)}
+        >
+          <View height={8} rounded={2} bg={dye[step]} borderWidth={step === 'unvisited' ? 1 : 0} borderColor="$line" />
+          <Text size="caption" text="center" maxFontSizeMultiplier={MOST_GROWTH.legend}>
+            {t(`tiers.${step}`)}
+          </Text>
+        </YStack>
       ))}
     </XStack>
   );

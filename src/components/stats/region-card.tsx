@@ -31,13 +31,18 @@ export function RegionCard({ visits }: { visits: Visits }): ReactNode {
         return (
           <YStack key={region}>
             <Tappable {...ROW} expanded={isUnfolded} onPress={() => setUnfolded(isUnfolded ? null : region)}>
-              <Meter title={t(`regions.${region}`)} have={sumBy(members, 'visited')} total={sumBy(members, 'total')} />
+              <Meter
+                flex={1}
+                title={t(`regions.${region}`)}
+                have={sumBy(members, 'visited')}
+                total={sumBy(members, 'total')}
+              />
               <Icon glyph={isUnfolded ? ChevronUp : ChevronDown} color="muted" size={20} />
             </Tappable>
             {isUnfolded &&
               members.map(({ prefecture: { code }, visited, total }) => (
                 <Tappable key={code} {...ROW} pl={20} onPress={() => router.push(`/prefecture/${code}`)}>
-                  <Meter title={format.area(code)} have={visited} total={total} />
+                  <Meter flex={1} title={format.area(code)} have={visited} total={total} />
                   <Icon glyph={ChevronRight} color="muted" size={20} />
                 </Tappable>
               ))}

@@ -6,10 +6,10 @@ import { Text } from '@/components/ui/text';
 import { useWords } from '@/hooks/use-words';
 import { endAt, type Session } from '@/lib/recording/session';
 
-type Props = { title: string; place?: string; session: Session; now: number };
+type Props = { title: string; place?: string; session: Session; now: number; flex?: number };
 
 /** When a session was, how long, and what is special about it. */
-export function SessionText({ title, place, session, now }: Props): ReactNode {
+export function SessionText({ title, place, session, now, flex }: Props): ReactNode {
   const { t, format } = useWords();
   const ink = session.transit ? '$muted' : '$text';
   const tags = [
@@ -19,7 +19,7 @@ export function SessionText({ title, place, session, now }: Props): ReactNode {
   ].filter(Boolean);
 
   return (
-    <YStack grow={1} shrink={1} gap={2}>
+    <YStack flex={flex} gap={2}>
       <Spread>
         <Text bold color={ink} shrink={1}>
           {title}
