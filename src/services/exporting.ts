@@ -6,12 +6,13 @@ import { readWindows } from '@/db/transit-windows';
 import { backupPieces } from '@/lib/files/backup';
 import { CSV_HEADER, csvRows } from '@/lib/files/csv-export';
 import { geojsonPieces } from '@/lib/files/geojson-export';
-import { languageOf, type Language } from '@/lib/settings/settings';
+import type { Language } from '@/lib/settings/settings';
 import { timeUnderHighMs } from '@/lib/settings/unlocks';
 import { japanClock } from '@/lib/time/japan';
 
 import { openDatabase } from './database';
 import type { FileKind } from './interfaces/file-exchange';
+import { currentLanguage } from './language';
 import { letScreenDraw } from './pause';
 import { readTotals, visitsAt } from './reading';
 import type { RecorderServices, Services } from './services';
@@ -30,9 +31,8 @@ export async function exportContent(services: RecorderServices, kind: FileKind):
     const visits = visitsAt(readTotals(db), 'normal', now).municipality;
     return { pieces: geojsonPieces(visits, await services.boundaries.municipalityShapes()), pieceCount: visits.size };
   }
-  const language = languageOf(readSettings(db).language, services.systemLanguage());
   return {
-    pieces: kind === 'csv' ? csvOf(db, now, language) : backupOf(db, now),
+    pieces: kind === 'csv' ? csvOf(db, now, currentLanguage(services)) : backupOf(db, now),
     pieceCount: Math.ceil(countSessions(db) / SESSIONS_PER_PAGE),
   };
 }

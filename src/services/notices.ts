@@ -1,28 +1,17 @@
 import type { TFunction } from 'i18next';
 
-import { readSettings } from '@/db/documents';
 import { describeAwards } from '@/i18n/awards';
 import { translator } from '@/i18n/i18n';
-import { languageOf, type Language } from '@/lib/settings/settings';
 import { DAY_MS } from '@/lib/time/units';
 import type { Trophy } from '@/lib/trophies/trophy';
 
 import { changes } from './changes';
-import { openDatabase } from './database';
 import type { Notice } from './interfaces/notifier';
+import { currentLanguage } from './language';
 import type { RecorderServices } from './services';
 
 /** The phone gives no sign when it stops recording, so a long silence is the only one there is. */
 const REMIND_AFTER_MS = 3 * DAY_MS;
-
-function currentLanguage(services: RecorderServices): Language {
-  try {
-    return languageOf(readSettings(openDatabase(services)).language, services.systemLanguage());
-  } catch {
-    // The warning about an unreadable database needs a language too.
-    return services.systemLanguage();
-  }
-}
 
 export function translatorOf(services: RecorderServices): TFunction {
   return translator(currentLanguage(services));

@@ -21,6 +21,10 @@ export type Area = {
   nameEn: string;
 };
 
+export function prefCodeOf(code: string): string {
+  return code.slice(0, 2);
+}
+
 /** Finds the municipality at a point. Both give its code, or null. */
 export type AreaLookup = {
   /** The one whose polygon holds the point. */

@@ -1,6 +1,6 @@
 import type { Language } from '@/lib/settings/settings';
 
-import type { Area, Region } from './area';
+import { prefCodeOf, type Area, type Region } from './area';
 // Made by `npm run catalogue`.
 import table from './catalogue.json';
 
@@ -17,7 +17,7 @@ export const PREFECTURES: Area[] = table.prefectures.map(([code, nameJa, nameKan
 
 /** In code order. */
 export const MUNICIPALITIES: Area[] = table.municipalities.map(([code, nameJa, nameKana, nameEn]) => {
-  const { prefCode, region } = PREFECTURES[Number(code.slice(0, 2)) - 1];
+  const { prefCode, region } = PREFECTURES[Number(prefCodeOf(code)) - 1];
   return { code, prefCode, level: 'municipality', region, nameJa, nameKana, nameEn };
 });
 

@@ -1,5 +1,5 @@
 import { findArea } from '@/lib/areas/catalogue';
-import { closedAt, type ClosedSession, type Session } from '@/lib/recording/session';
+import { endAt, type ClosedSession, type Session } from '@/lib/recording/session';
 import { windowEnd, type TransitWindow } from '@/lib/recording/transit-window';
 import type { Preferences } from '@/lib/settings/settings';
 import { japanIso } from '@/lib/time/iso';
@@ -78,7 +78,7 @@ function parseJson(text: string): unknown {
 }
 
 function rowOf(session: Session, createdAt: number): SessionRow {
-  const end = session.end ?? closedAt(session, createdAt).end;
+  const end = endAt(session, createdAt);
   return [session.areaCode, session.start, end, session.source, session.transit, session.isBoundaryEnd];
 }
 

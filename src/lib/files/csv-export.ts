@@ -1,5 +1,5 @@
 import { areaName, areaOf } from '@/lib/areas/catalogue';
-import { closedAt, type Session } from '@/lib/recording/session';
+import { endAt, type Session } from '@/lib/recording/session';
 import type { Language } from '@/lib/settings/settings';
 import { japanIso } from '@/lib/time/iso';
 import { MINUTE_MS } from '@/lib/time/units';
@@ -23,5 +23,5 @@ function csvRow(session: Session, now: number, language: Language): string {
 function minutesOf(session: Session, now: number): number {
   if (session.end !== null) return Math.round((session.end - session.start) / MINUTE_MS);
   // An import ends the open session at its start plus these minutes, and refuses an end in the future.
-  return Math.floor((closedAt(session, now).end - session.start) / MINUTE_MS);
+  return Math.floor((endAt(session, now) - session.start) / MINUTE_MS);
 }

@@ -1,3 +1,4 @@
+import { prefCodeOf } from '@/lib/areas/area';
 import type { Difficulty } from '@/lib/settings/settings';
 import { MINUTE_MS } from '@/lib/time/units';
 
@@ -30,7 +31,7 @@ export function visitsOf(summaries: AreaSummary[], difficulty: Difficulty): Visi
     const { areaCode, totalMs, visitCount, firstVisit, lastVisit } = summary;
     const town = { areaCode, totalMs, visitCount, firstVisit, lastVisit, tier: tierOf(summary), summary };
     if (town.totalMs >= countsFrom.municipality) municipality.set(town.areaCode, town);
-    const prefCode = town.areaCode.slice(0, 2);
+    const prefCode = prefCodeOf(areaCode);
     prefecture.set(prefCode, addToPrefecture(prefCode, prefecture.get(prefCode), town));
   }
   for (const visit of prefecture.values()) {

@@ -1,4 +1,4 @@
-import type { AreaLevel } from '@/lib/areas/area';
+import { prefCodeOf, type AreaLevel } from '@/lib/areas/area';
 import { MUNICIPALITIES, PREFECTURES } from '@/lib/areas/catalogue';
 import type { AreaSummary } from '@/lib/tiers/summary';
 import type { Visits } from '@/lib/tiers/visits';
@@ -94,5 +94,5 @@ function countAtLeast(values: number[], floor: number): number {
 }
 
 function countPrefectures(towns: AreaSummary[]): number {
-  return new Set(towns.map((town) => town.areaCode.slice(0, 2))).size;
+  return new Set(towns.map((town) => prefCodeOf(town.areaCode))).size;
 }
